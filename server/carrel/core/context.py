@@ -1,0 +1,43 @@
+"""The resources that one API process, task or command works with."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from carrel.core.clock import Clock, SystemClock
+from carrel.core.database import SessionFactory, create_database_engine, create_session_factory
+from carrel.core.rate_limit import RateLimiter
+from carrel.core.settings import Settings, load_settings
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: Settings
+    clock: Clock
+    engine: AsyncEngine
+    session_factory: SessionFactory
+    rate_limiter: RateLimiter
+
+    async def aclose(self) -> None:
+        await self.rate_limiter.aclose()
+        await self.engine.dispose()
+
+
+def create_context(settings: Settings, clock: Clock, *, pooled: bool = True) -> AppContext:
+    """Build the context. Connections open on first use."""
+    engine = create_database_engine(settings, pooled=pooled)
+    return AppContext(
+        settings, clock, engine, create_session_factory(engine), RateLimiter(settings)
+    )
+
+
+@asynccontextmanager
+async def open_job_context() -> AsyncIterator[AppContext]:
+    """Yield a context for one Celery task or command, with settings from the environment."""
+    context = create_context(load_settings(), SystemClock(), pooled=False)
+    try:
+        yield context
+    finally:
+        await context.aclose()
