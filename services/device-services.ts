@@ -3,6 +3,7 @@ import type { BarcodeCamera } from './barcode-camera';
 import type { BeaconScanner } from './beacon-scanner';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
+import type { CrashReporter } from './crash-reporter';
 import type { Haptics } from './haptics';
 import type { InAppBrowser } from './in-app-browser';
 import type { Notifier } from './notifier';
@@ -30,5 +31,7 @@ export interface DeviceServices {
   BarcodeCamera: BarcodeCamera;
   browser: InAppBrowser;
   haptics: Haptics;
+  crashReporter: CrashReporter;
+  fetch: (request: Request) => Promise<Response>;
   createWebSocket: (url: string) => WebSocket;
 }
