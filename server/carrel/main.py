@@ -1,0 +1,63 @@
+"""The API process: `uvicorn carrel.main:create_app --factory`."""
+
+from collections.abc import AsyncIterator
+from contextlib import aclosing, asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from carrel.auth.router import router as auth_router
+from carrel.core.clock import Clock, SystemClock
+from carrel.core.context import create_context
+from carrel.core.error_handlers import add_error_handlers
+from carrel.core.logs import configure_logging
+from carrel.core.middleware import SERVER_TIME_HEADER, BodyLimitMiddleware, ServerTimeMiddleware
+from carrel.core.schemas import ErrorResponse
+from carrel.core.settings import Settings, load_settings
+from carrel.library_system.factory import create_library_system
+from carrel.system.router import router as system_router
+
+# Routes are matched in order, so the most frequent ones come first.
+ROUTERS = [
+    auth_router,
+    system_router,
+]
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    async with aclosing(app.state.context), aclosing(app.state.library_system):
+        yield
+
+
+def create_app(settings: Settings | None = None, clock: Clock | None = None) -> FastAPI:
+    settings = settings or load_settings()
+    clock = clock or SystemClock()
+    configure_logging()
+    app = FastAPI(
+        title="Carrel",
+        version=version("carrel"),
+        lifespan=lifespan,
+        responses={"default": {"model": ErrorResponse, "description": "Refusal or failure"}},
+        generate_unique_id_function=lambda route: route.name,
+        # The interactive pages load their scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.context = create_context(settings, clock)
+    app.state.library_system = create_library_system(settings)
+    for router in ROUTERS:
+        app.include_router(router)
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(ServerTimeMiddleware, clock=clock)
+    if settings.cors_allowed_origins:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origins=settings.cors_allowed_origins,
+            allow_methods=["*"],
+            allow_headers=["*"],
+            expose_headers=[SERVER_TIME_HEADER, "ETag", "X-Data-As-Of"],
+        )
+    return app

@@ -1,0 +1,12 @@
+"""Fills the database with a library that looks in use at `now`."""
+
+from datetime import datetime
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from carrel.core.settings import Settings
+from dev.demo.members import seed_members
+
+
+async def seed_demo_data(session: AsyncSession, now: datetime, settings: Settings) -> None:
+    await seed_members(session)
