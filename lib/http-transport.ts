@@ -1,3 +1,5 @@
+import type { DeviceServices } from '@/services/device-services';
+
 import { createClientError } from './api-error';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
@@ -14,7 +16,7 @@ export interface HttpRequest {
 /** Resolves with a response of any status; rejects with `timeout` or `network_error`. */
 export type HttpTransport = (request: HttpRequest) => Promise<Response>;
 
-export function createHttpTransport(sendRequest: typeof fetch): HttpTransport {
+export function createHttpTransport(sendRequest: DeviceServices['fetch']): HttpTransport {
   return async ({ url, signal, ...options }) => {
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
@@ -23,7 +25,9 @@ export function createHttpTransport(sendRequest: typeof fetch): HttpTransport {
     if (signal?.aborted) abortRequest();
 
     try {
-      const response = await sendRequest(url, { ...options, signal: controller.signal });
+      const response = await sendRequest(
+        new Request(url, { ...options, signal: controller.signal }),
+      );
       // Read the body here so that the timeout covers it. A 204 response requires a null body.
       const body = await response.text();
       return new Response(body || null, { status: response.status, headers: response.headers });
