@@ -1,0 +1,21 @@
+"""The Celery worker and its schedule: `celery --app carrel.worker worker --beat`."""
+
+from datetime import timedelta
+
+from carrel.core.settings import load_settings
+from carrel.core.task_queue import create_task_queue
+
+TASK_MODULES = [
+    "carrel.auth.tasks",
+]
+TASK_INTERVALS = {
+    "auth.purge_sessions": timedelta(hours=6),
+}
+
+app = create_task_queue(load_settings())
+app.conf.include = TASK_MODULES
+app.conf.beat_schedule = {
+    # A run that is still queued when the next one is due is dropped.
+    name: {"task": name, "schedule": interval, "options": {"expires": interval.total_seconds()}}
+    for name, interval in TASK_INTERVALS.items()
+}
