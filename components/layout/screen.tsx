@@ -1,0 +1,44 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_GUTTER, spacing } from '@/constants/layout';
+import { useTheme } from '@/hooks/use-theme';
+
+const WASH_HEIGHT = 380;
+
+export type ScreenProps = {
+  children: ReactNode;
+  /** Fixed above the content, inside the gutter. */
+  header?: ReactNode;
+  /** Fixed below the content, inside the gutter and above the home indicator. */
+  footer?: ReactNode;
+  washColor?: string;
+};
+
+/** The background and safe areas of a screen. `children` fill the rest, without a gutter. */
+export function Screen({ children, header, footer, washColor }: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
+      <LinearGradient colors={[washColor ?? colors.wash, colors.background]} style={styles.wash} />
+      {header ? <View style={styles.header}>{header}</View> : null}
+      <View style={styles.fill}>{children}</View>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+          {footer}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  wash: { position: 'absolute', top: 0, left: 0, right: 0, height: WASH_HEIGHT },
+  header: { gap: 12, paddingHorizontal: SCREEN_GUTTER, paddingVertical: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: SCREEN_GUTTER, paddingTop: spacing.sm },
+});

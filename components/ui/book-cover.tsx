@@ -1,0 +1,74 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { fixedColors, shadows } from '@/constants/colors';
+import { fontFamilies } from '@/constants/typography';
+import { getCoverGradient, getMainTitle, getTitleInitials } from '@/utils/covers';
+
+export const COVER_SIZES = {
+  small: { width: 54, height: 78, fontSize: 20, lineCount: 1 },
+  medium: { width: 96, height: 138, fontSize: 11, lineCount: 5 },
+  large: { width: 136, height: 196, fontSize: 15, lineCount: 5 },
+} as const;
+
+type BookCoverProps = { itemId: string; title: string; size?: keyof typeof COVER_SIZES };
+
+/** A decorative cover drawn from the title. The small size shows only initials. */
+export function BookCover({ itemId, title, size = 'small' }: BookCoverProps): ReactElement {
+  const { width, height, fontSize, lineCount } = COVER_SIZES[size];
+  const spineWidth = Math.round(width * 0.07);
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.corners, { boxShadow: size === 'large' ? shadows.floating : shadows.cover }]}
+    >
+      <LinearGradient
+        colors={getCoverGradient(itemId)}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={[
+          styles.corners,
+          styles.cover,
+          { width, height, paddingLeft: spineWidth, paddingVertical: height * 0.12 },
+        ]}
+      >
+        <View style={[styles.spine, { width: spineWidth }]} />
+        <View style={styles.rule} />
+        <Text
+          allowFontScaling={false}
+          numberOfLines={lineCount}
+          style={[styles.title, { fontSize, lineHeight: Math.round(fontSize * 1.35) }]}
+        >
+          {size === 'small' ? getTitleInitials(title) : getMainTitle(title)}
+        </Text>
+        <View style={styles.rule} />
+      </LinearGradient>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  corners: {
+    borderTopLeftRadius: 4,
+    borderBottomLeftRadius: 4,
+    borderTopRightRadius: 10,
+    borderBottomRightRadius: 10,
+  },
+  cover: { alignItems: 'center', justifyContent: 'space-between', overflow: 'hidden' },
+  spine: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: fixedColors.coverSpine,
+  },
+  rule: { width: '62%', height: 1, backgroundColor: fixedColors.onGradientRule },
+  title: {
+    maxWidth: '92%',
+    color: fixedColors.onGradient,
+    fontFamily: fontFamilies.serif,
+    textAlign: 'center',
+  },
+});

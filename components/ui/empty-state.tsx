@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '@/constants/colors';
+import { BORDER_WIDTH, radii, spacing } from '@/constants/layout';
+import { useTheme } from '@/hooks/use-theme';
+
+import { Button, type ButtonProps } from './button';
+import type { IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+
+type EmptyStateProps = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: ButtonProps;
+  /** Further content below the action. */
+  children?: ReactNode;
+};
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.container, { borderColor: colors.dashedBorder }]}>
+      <IconTile icon={icon} tone={tone} size={96} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading" isCentered>
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text color="secondaryText" isCentered>
+            {message}
+          </Text>
+        )}
+      </View>
+      {action && <Button variant="tinted" size="small" style={styles.action} {...action} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    gap: spacing.lg,
+    borderRadius: radii.hero,
+    borderStyle: 'dashed',
+    borderWidth: BORDER_WIDTH,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: 40,
+  },
+  texts: { alignSelf: 'stretch', gap: spacing.xs },
+  action: { maxWidth: '100%', paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,16 @@
+import { enUS } from 'date-fns/locale/en-US';
+
+/** "1 loan" or "1,200 loans". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+/** "1st", "2nd" or "11th". */
+export function formatOrdinal(position: number): string {
+  return enUS.localize.ordinalNumber(position);
+}
+
+/** Joins the parts that have a value with a middle dot. */
+export function joinDetails(...parts: (string | number | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
