@@ -1,0 +1,271 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+import sqlmodel
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision: str = "0001"
+down_revision: str | None = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "catalog_items",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("record_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("authors", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("original_title", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("original_authors", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=True),
+        sa.Column("isbn", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("call_number", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("subjects", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("edition", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("publisher", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("catalog_items_pkey")),
+        sa.UniqueConstraint("record_id", name=op.f("catalog_items_record_id_key")),
+    )
+    op.create_index(
+        "catalog_items_newest_first_idx",
+        "catalog_items",
+        [sa.literal_column("year DESC NULLS LAST"), "id"],
+        unique=False,
+    )
+    op.create_index(
+        "catalog_items_search_vector_idx",
+        "catalog_items",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("library_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("external_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum("student", "faculty", "staff", name="membertype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("active", "suspended", name="memberstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("max_renewals", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("members_pkey")),
+        sa.UniqueConstraint("external_id", name=op.f("members_external_id_key")),
+        sa.UniqueConstraint("library_id", name=op.f("members_library_id_key")),
+    )
+    op.create_table(
+        "search_words",
+        sa.Column("word", sa.Text(collation="C"), nullable=False),
+        sa.PrimaryKeyConstraint("word", name=op.f("search_words_pkey")),
+    )
+    op.create_table(
+        "account_syncs",
+        sa.Column("member_id", sa.Integer(), nullable=False),
+        sa.Column(
+            "section",
+            sa.Enum("current", "history", name="accountsection", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("synced_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("has_failed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("account_syncs_member_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", "section", name=op.f("account_syncs_pkey")),
+    )
+    op.create_table(
+        "copies",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("item_id", sa.Integer(), nullable=False),
+        sa.Column("external_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("barcode", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("location", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "available",
+                "onLoan",
+                "onHold",
+                "missing",
+                "unavailable",
+                name="copystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["catalog_items.id"], name=op.f("copies_item_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("copies_pkey")),
+        sa.UniqueConstraint("barcode", name=op.f("copies_barcode_key")),
+        sa.UniqueConstraint("external_id", name=op.f("copies_external_id_key")),
+    )
+    op.create_index(op.f("copies_item_id_idx"), "copies", ["item_id"], unique=False)
+    op.create_table(
+        "member_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Integer(), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("member_sessions_member_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("member_sessions_pkey")),
+    )
+    op.create_index(
+        op.f("member_sessions_member_id_idx"), "member_sessions", ["member_id"], unique=False
+    )
+    op.create_table(
+        "holds",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("member_id", sa.Integer(), nullable=False),
+        sa.Column("item_id", sa.Integer(), nullable=True),
+        sa.Column("item_title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("placed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "waiting",
+                "ready",
+                "cancelled",
+                "fulfilled",
+                "expired",
+                name="holdstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("copy_id", sa.Integer(), nullable=True),
+        sa.Column("pickup_by", sa.Date(), nullable=True),
+        sa.Column("external_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("external_queue_position", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["copy_id"], ["copies.id"], name=op.f("holds_copy_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["catalog_items.id"], name=op.f("holds_item_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("holds_member_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("holds_pkey")),
+        sa.UniqueConstraint(
+            "member_id", "external_id", name=op.f("holds_member_id_external_id_key")
+        ),
+    )
+    op.create_index(
+        "holds_active_member_item_key",
+        "holds",
+        ["member_id", "item_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('waiting', 'ready') AND external_id IS NULL"),
+    )
+    op.create_index(op.f("holds_copy_id_idx"), "holds", ["copy_id"], unique=False)
+    op.create_index(op.f("holds_item_id_status_idx"), "holds", ["item_id", "status"], unique=False)
+    op.create_index(op.f("holds_pickup_by_idx"), "holds", ["pickup_by"], unique=False)
+    op.create_table(
+        "loans",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("member_id", sa.Integer(), nullable=False),
+        sa.Column("copy_id", sa.Integer(), nullable=True),
+        sa.Column("item_id", sa.Integer(), nullable=True),
+        sa.Column("item_title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("loaned_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("renew_count", sa.Integer(), nullable=False),
+        sa.Column("renewed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("max_renewals", sa.Integer(), nullable=True),
+        sa.Column("returned_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("external_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("is_reserved_externally", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["copy_id"], ["copies.id"], name=op.f("loans_copy_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["catalog_items.id"], name=op.f("loans_item_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("loans_member_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("loans_pkey")),
+        sa.UniqueConstraint(
+            "member_id", "external_id", name=op.f("loans_member_id_external_id_key")
+        ),
+    )
+    op.create_index(
+        op.f("loans_copy_id_loaned_at_idx"), "loans", ["copy_id", "loaned_at"], unique=False
+    )
+    op.create_index(op.f("loans_item_id_idx"), "loans", ["item_id"], unique=False)
+    op.create_index(
+        "loans_open_copy_key",
+        "loans",
+        ["copy_id"],
+        unique=True,
+        postgresql_where=sa.text("returned_at IS NULL AND external_id IS NULL"),
+    )
+    op.create_index(
+        "loans_open_due_date_idx",
+        "loans",
+        ["due_date"],
+        unique=False,
+        postgresql_where=sa.text("returned_at IS NULL"),
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(
+        "loans_open_due_date_idx",
+        table_name="loans",
+        postgresql_where=sa.text("returned_at IS NULL"),
+    )
+    op.drop_index(
+        "loans_open_copy_key",
+        table_name="loans",
+        postgresql_where=sa.text("returned_at IS NULL AND external_id IS NULL"),
+    )
+    op.drop_index(op.f("loans_item_id_idx"), table_name="loans")
+    op.drop_index(op.f("loans_copy_id_loaned_at_idx"), table_name="loans")
+    op.drop_table("loans")
+    op.drop_index(op.f("holds_pickup_by_idx"), table_name="holds")
+    op.drop_index(op.f("holds_item_id_status_idx"), table_name="holds")
+    op.drop_index(op.f("holds_copy_id_idx"), table_name="holds")
+    op.drop_index(
+        "holds_active_member_item_key",
+        table_name="holds",
+        postgresql_where=sa.text("status IN ('waiting', 'ready') AND external_id IS NULL"),
+    )
+    op.drop_table("holds")
+    op.drop_index(op.f("member_sessions_member_id_idx"), table_name="member_sessions")
+    op.drop_table("member_sessions")
+    op.drop_index(op.f("copies_item_id_idx"), table_name="copies")
+    op.drop_table("copies")
+    op.drop_table("account_syncs")
+    op.drop_table("search_words")
+    op.drop_table("members")
+    op.drop_index(
+        "catalog_items_search_vector_idx", table_name="catalog_items", postgresql_using="gin"
+    )
+    op.drop_index("catalog_items_newest_first_idx", table_name="catalog_items")
+    op.drop_table("catalog_items")
