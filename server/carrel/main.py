@@ -7,7 +7,9 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from carrel.accounts.limiter import create_library_system_limiter
 from carrel.auth.router import router as auth_router
+from carrel.catalog.router import router as catalog_router
 from carrel.core.clock import Clock, SystemClock
 from carrel.core.context import create_context
 from carrel.core.error_handlers import add_error_handlers
@@ -15,11 +17,16 @@ from carrel.core.logs import configure_logging
 from carrel.core.middleware import SERVER_TIME_HEADER, BodyLimitMiddleware, ServerTimeMiddleware
 from carrel.core.schemas import ErrorResponse
 from carrel.core.settings import Settings, load_settings
+from carrel.holds.router import router as holds_router
 from carrel.library_system.factory import create_library_system
+from carrel.loans.router import router as loans_router
 from carrel.system.router import router as system_router
 
 # Routes are matched in order, so the most frequent ones come first.
 ROUTERS = [
+    catalog_router,
+    loans_router,
+    holds_router,
     auth_router,
     system_router,
 ]
@@ -47,6 +54,7 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
     )
     app.state.context = create_context(settings, clock)
     app.state.library_system = create_library_system(settings)
+    app.state.library_system_limiter = create_library_system_limiter(settings)
     for router in ROUTERS:
         app.include_router(router)
     add_error_handlers(app)

@@ -1,10 +1,12 @@
 """Creates, empties and drops the storage of the dev server, tests and benchmarks."""
 
 import asyncio
+from contextlib import suppress
 from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
+from asyncpg import DuplicateDatabaseError
 from redis.asyncio import Redis
 from sqlalchemy import text
 from sqlmodel import SQLModel
@@ -30,10 +32,15 @@ async def drop_database(database_name: str) -> None:
     await execute_maintenance_statement(f'DROP DATABASE IF EXISTS "{database_name}" WITH (FORCE)')
 
 
+async def create_database_if_absent(database_name: str) -> None:
+    with suppress(DuplicateDatabaseError):
+        await execute_maintenance_statement(f'CREATE DATABASE "{database_name}"')
+
+
 async def recreate_database(database_name: str) -> None:
     """Leave an empty, migrated database named `database_name`."""
     await drop_database(database_name)
-    await execute_maintenance_statement(f'CREATE DATABASE "{database_name}"')
+    await create_database_if_absent(database_name)
     await migrate_database(build_database_url(database_name))
 
 

@@ -62,13 +62,13 @@ def clock():
 
 
 @pytest.fixture
-async def app(settings, clock):
+async def app(database_name, settings, clock):
     app = create_app(settings, clock)
     async with app.router.lifespan_context(app):
         yield app
         async with app.state.context.session_factory.begin() as session:
             await delete_all_rows(session)
-    await delete_redis_keys(settings)
+    await delete_redis_keys(build_dev_settings(database_name))
 
 
 @pytest.fixture

@@ -6,7 +6,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from carrel.core.settings import Settings
 from dev.demo.members import seed_members
+from dev.storage import delete_all_rows
 
 
 async def seed_demo_data(session: AsyncSession, now: datetime, settings: Settings) -> None:
     await seed_members(session)
+
+
+async def refresh_demo_data(session: AsyncSession, now: datetime, settings: Settings) -> None:
+    await delete_all_rows(session)
+    await seed_demo_data(session, now, settings)

@@ -1,0 +1,3 @@
+import { runDevCommand } from './server.mjs';
+
+runDevCommand(process.argv.slice(2));
