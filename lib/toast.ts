@@ -1,4 +1,3 @@
-import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
@@ -12,7 +11,7 @@ export type ToastContent = {
   action?: { label: string; onPress: () => void };
 };
 
-/** Shows a toast in the topmost `ToastHost` and announces it. A success also plays a haptic. */
+/** Shows a toast in the topmost `ToastHost` and announces it to screen readers. */
 export function showToast(content: ToastContent): void {
   Toast.show({
     type: content.type,
@@ -22,7 +21,4 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(
     [content.title, content.message].filter(Boolean).join('. '),
   );
-  if (content.type === 'success') {
-    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-  }
 }

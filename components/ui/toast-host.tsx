@@ -7,6 +7,7 @@ import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-nativ
 import { shadows } from '@/constants/colors';
 import { durationsMs, SCREEN_GUTTER, spacing } from '@/constants/layout';
 import type { ToastContent } from '@/lib/toast';
+import { useRuntime } from '@/providers/runtime-provider';
 
 import { Button } from './button';
 import { Card } from './card';
@@ -54,10 +55,11 @@ function renderToast({ isVisible, hide, props }: ToastConfigParams<ToastContent>
 const toastConfig = { success: renderToast, error: renderToast, info: renderToast };
 
 /**
- * Draws toasts. A native modal covers the root view, so each sheet and modal screen renders its
- * own host as its last child. The host that mounted last receives `showToast`.
+ * Draws toasts and plays the success haptic. A native modal covers the root view, so each sheet
+ * and modal screen renders its own host as its last child. The newest host receives `showToast`.
  */
 export function ToastHost(): ReactElement {
+  const { haptics } = useRuntime().services;
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const visibleToastRef = useRef<ToastShowParams | null>(null);
@@ -65,7 +67,8 @@ export function ToastHost(): ReactElement {
   // When a modal closes, its visible toast moves to the host below.
   useEffect(
     () => () => {
-      if (visibleToastRef.current) Toast.show(visibleToastRef.current);
+      const toast = visibleToastRef.current;
+      if (toast) Toast.show({ ...toast, props: { ...toast.props, isTransferred: true } });
     },
     [],
   );
@@ -77,6 +80,7 @@ export function ToastHost(): ReactElement {
       animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : durationsMs.transition }}
       onShow={(params) => {
         visibleToastRef.current = params;
+        if (params.type === 'success' && !params.props.isTransferred) haptics.play('success');
       }}
       onHide={() => {
         visibleToastRef.current = null;
