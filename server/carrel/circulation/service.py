@@ -100,6 +100,8 @@ async def set_copy_status(
 ) -> Copy:
     """Take a copy out of circulation or, with AVAILABLE, put it back. An open loan stays open."""
     copy, _ = await lock_copy(session, barcode, today)
+    if copy.is_withdrawn:
+        raise CopyNotFoundError(barcode)
     copy.status = status
     copy.due_date = None
     await reconcile_items(session, [copy.item_id], today)

@@ -37,7 +37,7 @@ async def reconcile_items(
 ) -> None:
     """Fulfill, expire and ready the items' holds, and set each copy's status and due date.
 
-    None, the `item_id` of a loan or hold whose item was deleted, matches no item.
+    None, the `item_id` of a loan or hold that is not in the catalog, matches no item.
     """
     if not item_ids:
         return

@@ -8,7 +8,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from carrel.accounts.service import begin_account_change
 from carrel.auth.errors import MemberSuspendedError
-from carrel.core.errors import ApiError, NotFoundError
+from carrel.catalog.items import ItemNotFoundError
+from carrel.core.errors import ApiError
 from carrel.holds.errors import (
     AlreadyOnLoanError,
     CopyAvailableError,
@@ -103,7 +104,7 @@ async def cancel_hold(
 async def get_item(session: AsyncSession, item_id: int) -> CatalogItem:
     item = await session.get(CatalogItem, item_id)
     if item is None:
-        raise NotFoundError("We couldn't find that item")
+        raise ItemNotFoundError
     return item
 
 

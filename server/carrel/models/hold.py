@@ -38,16 +38,15 @@ class Hold(Entity, table=True):
     )
 
     member_id: int = Field(foreign_key="members.id", ondelete="CASCADE")
-    item_id: int | None = Field(default=None, foreign_key="catalog_items.id", ondelete="SET NULL")
+    # None if the library system's record is not in the catalog.
+    item_id: int | None = Field(default=None, foreign_key="catalog_items.id")
     item_title: str
     placed_at: datetime
     status: HoldStatus = Field(
         default=HoldStatus.WAITING, sa_column=Column(build_enum_type(HoldStatus), nullable=False)
     )
     # The copy on the hold shelf and the last day to collect it. Set only while the hold is ready.
-    copy_id: int | None = Field(
-        default=None, foreign_key="copies.id", ondelete="SET NULL", index=True
-    )
+    copy_id: int | None = Field(default=None, foreign_key="copies.id", index=True)
     pickup_by: date | None = Field(default=None, index=True)
     external_id: str | None = None
     external_queue_position: int | None = None

@@ -24,11 +24,9 @@ class Loan(Entity, table=True):
     )
 
     member_id: int = Field(foreign_key="members.id", ondelete="CASCADE")
-    # A loan outlives its copy and item, so it keeps the title.
-    copy_id: int | None = Field(default=None, foreign_key="copies.id", ondelete="SET NULL")
-    item_id: int | None = Field(
-        default=None, foreign_key="catalog_items.id", ondelete="SET NULL", index=True
-    )
+    # None if the library system lent a copy that is not in the catalog.
+    copy_id: int | None = Field(default=None, foreign_key="copies.id")
+    item_id: int | None = Field(default=None, foreign_key="catalog_items.id", index=True)
     item_title: str
     loaned_at: datetime
     due_date: date
