@@ -34,6 +34,6 @@ async def get_catalog_highlights(session: SessionDep) -> CatalogHighlights:
     return await get_highlights(session)
 
 
-@router.get("/items/{id}")
-async def get_item(session: SessionDep, id: EntityId) -> ItemDetail:
-    return await get_item_detail(session, id)
+@router.get("/items/{item_id}")
+async def get_item(session: SessionDep, item_id: EntityId) -> ItemDetail:
+    return await get_item_detail(session, item_id)

@@ -18,7 +18,9 @@ async def create_item(session, title="Purely Functional Data Structures", **over
     record = build_record(title, **overrides)
     await upsert_records(session, [record])
     items = await session.exec(select(CatalogItem).where(CatalogItem.record_id == record.record_id))
-    return items.one()
+    item = items.one()
+    await session.commit()
+    return item
 
 
 async def create_copy(session, item=None, **overrides):
@@ -27,5 +29,5 @@ async def create_copy(session, item=None, **overrides):
     defaults = {"barcode": f"B{next(sequence):08}", "location": "Main stacks"}
     copy = Copy(item_id=item.id, **defaults | overrides)
     session.add(copy)
-    await session.flush()
+    await session.commit()
     return copy
