@@ -9,6 +9,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.ts?(x)'],
     modulePathIgnorePatterns: ['<rootDir>/(server|ios|android|dist)/'],
+    testEnvironment: '<rootDir>/test/support/jest/environment.js',
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: [

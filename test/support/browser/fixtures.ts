@@ -1,0 +1,35 @@
+import { test as base, expect } from '@playwright/test';
+
+import { resetDevServer, type DevApi } from '../dev-api';
+import { startDevServer } from '../dev-server';
+import { createBrowserPhone, type BrowserPhone } from './browser-phone';
+
+// Chromium itself logs each refused or failed request; the app has no say in that.
+const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
+
+export const test = base.extend<{ library: DevApi; phone: BrowserPhone }, { apiUrl: string }>({
+  apiUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
+    async ({}, provide) => provide(await startDevServer()),
+    { scope: 'worker' },
+  ],
+
+  library: async ({ apiUrl }, provide) =>
+    provide(await resetDevServer(apiUrl, { isClockFrozen: false })),
+
+  phone: async ({ page, library }, provide) => {
+    const consoleMessages: string[] = [];
+    page.on('pageerror', (error) => consoleMessages.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      const isProblem = ['warning', 'error'].includes(message.type());
+      if (isProblem && !NETWORK_LOG.test(message.text())) consoleMessages.push(message.text());
+    });
+
+    await provide(await createBrowserPhone(page, library));
+
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    expect(consoleMessages, 'console warnings and errors').toEqual([]);
+  },
+});
+
+export { expect };
