@@ -161,12 +161,8 @@ def upgrade() -> None:
         sa.Column("pickup_by", sa.Date(), nullable=True),
         sa.Column("external_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("external_queue_position", sa.Integer(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["copy_id"], ["copies.id"], name=op.f("holds_copy_id_fkey"), ondelete="SET NULL"
-        ),
-        sa.ForeignKeyConstraint(
-            ["item_id"], ["catalog_items.id"], name=op.f("holds_item_id_fkey"), ondelete="SET NULL"
-        ),
+        sa.ForeignKeyConstraint(["copy_id"], ["copies.id"], name=op.f("holds_copy_id_fkey")),
+        sa.ForeignKeyConstraint(["item_id"], ["catalog_items.id"], name=op.f("holds_item_id_fkey")),
         sa.ForeignKeyConstraint(
             ["member_id"], ["members.id"], name=op.f("holds_member_id_fkey"), ondelete="CASCADE"
         ),
@@ -200,12 +196,8 @@ def upgrade() -> None:
         sa.Column("returned_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("external_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("is_reserved_externally", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["copy_id"], ["copies.id"], name=op.f("loans_copy_id_fkey"), ondelete="SET NULL"
-        ),
-        sa.ForeignKeyConstraint(
-            ["item_id"], ["catalog_items.id"], name=op.f("loans_item_id_fkey"), ondelete="SET NULL"
-        ),
+        sa.ForeignKeyConstraint(["copy_id"], ["copies.id"], name=op.f("loans_copy_id_fkey")),
+        sa.ForeignKeyConstraint(["item_id"], ["catalog_items.id"], name=op.f("loans_item_id_fkey")),
         sa.ForeignKeyConstraint(
             ["member_id"], ["members.id"], name=op.f("loans_member_id_fkey"), ondelete="CASCADE"
         ),
