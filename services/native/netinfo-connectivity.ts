@@ -1,30 +1,23 @@
-import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import NetInfo from '@react-native-community/netinfo';
 
 import type { Connectivity } from '@/services/connectivity';
 
-// `isInternetReachable` is ignored: a campus network may reach the API and not the internet.
-function isConnected(state: NetInfoState): boolean {
-  return state.isConnected !== false;
-}
+import { createListenerSet } from './listener-set';
 
 export function createNetInfoConnectivity(): Connectivity {
-  // On iOS the reachability check would request a Google address every minute.
+  // Internet reachability is ignored: a campus network may reach the API and nothing else, and on
+  // iOS the check would request a third party's address every minute.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   let isOnline = true;
-  const listeners = new Set<(isOnline: boolean) => void>();
+  const listeners = createListenerSet<boolean>();
 
   NetInfo.addEventListener((state) => {
-    if (isConnected(state) === isOnline) return;
-    isOnline = isConnected(state);
-    listeners.forEach((listener) => listener(isOnline));
+    const isConnected = state.isConnected !== false;
+    if (isConnected === isOnline) return;
+    isOnline = isConnected;
+    void listeners.emit(isOnline);
   });
 
-  return {
-    isOnline: () => isOnline,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+  return { isOnline: () => isOnline, subscribe: listeners.subscribe };
 }

@@ -1,0 +1,105 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+
+import {
+  BeaconRegion,
+  type RegionState,
+  type RegionTaskData,
+  type RegionTaskOptions,
+} from '@/modules/beacon-region';
+import type { BeaconScanOptions, Geofence } from '@/services/beacon-scanner';
+
+const BEACON_TASK_NAME = 'beacon-region';
+const GEOFENCE_TASK_NAME = 'library-geofence';
+const DETECTION_DURATION_MS = 5_000;
+
+interface GeofenceTaskData {
+  eventType: Location.GeofencingEventType;
+}
+
+interface GeofenceTaskOptions {
+  regions: Location.LocationRegion[];
+}
+
+/** Enter and exit detection that continues while the app is suspended or not running. */
+export interface RegionMonitor {
+  start(options: BeaconScanOptions): Promise<void>;
+  stop(): Promise<void>;
+}
+
+async function unregisterTask(taskName: string): Promise<void> {
+  if (await TaskManager.isTaskRegisteredAsync(taskName)) {
+    await TaskManager.unregisterTaskAsync(taskName);
+  }
+}
+
+async function isGeofenceRegistered(geofence: Geofence): Promise<boolean> {
+  const options = await TaskManager.getTaskOptionsAsync<GeofenceTaskOptions | null>(
+    GEOFENCE_TASK_NAME,
+  );
+  const region = options?.regions[0];
+  return (
+    region?.latitude === geofence.latitude &&
+    region.longitude === geofence.longitude &&
+    region.radius === geofence.radiusMeters
+  );
+}
+
+async function updateGeofence(geofence: Geofence | null): Promise<void> {
+  if (!geofence || !(await Location.getBackgroundPermissionsAsync()).granted) {
+    return unregisterTask(GEOFENCE_TASK_NAME);
+  }
+  if (await isGeofenceRegistered(geofence)) return;
+
+  const { latitude, longitude, radiusMeters } = geofence;
+  await Location.startGeofencingAsync(GEOFENCE_TASK_NAME, [
+    { identifier: 'library', latitude, longitude, radius: radiusMeters },
+  ]);
+}
+
+/** Defines the background tasks, which stay alive until `onState` has settled. */
+export function createRegionMonitor(onState: (state: RegionState) => Promise<void>): RegionMonitor {
+  async function monitorBeacons(uuids: string[]): Promise<void> {
+    const state = await BeaconRegion.startMonitoringAsync(BEACON_TASK_NAME, uuids);
+    // Not awaited: the listener may itself be waiting for `start` to resolve.
+    if (state) void onState(state);
+  }
+
+  async function handleGeofenceEvent({ eventType }: GeofenceTaskData): Promise<void> {
+    // A background launch delivers the event before `start` has been called.
+    const options = await TaskManager.getTaskOptionsAsync<RegionTaskOptions | null>(
+      BEACON_TASK_NAME,
+    );
+    if (!options) return;
+
+    const state = await BeaconRegion.startMonitoringAsync(BEACON_TASK_NAME, options.uuids);
+    const isInRange =
+      state === 'inside' ||
+      (await BeaconRegion.detectBeaconAsync(options.uuids, DETECTION_DURATION_MS));
+
+    // GPS drifts indoors, so a geofence exit counts only when no beacon is in range.
+    if (isInRange) await onState('inside');
+    else if (eventType === Location.GeofencingEventType.Exit) await onState('outside');
+  }
+
+  TaskManager.defineTask<RegionTaskData>(BEACON_TASK_NAME, ({ data }) => onState(data.state));
+  TaskManager.defineTask<GeofenceTaskData>(GEOFENCE_TASK_NAME, async ({ data, error }) => {
+    if (!error) await handleGeofenceEvent(data);
+  });
+
+  return {
+    async start({ uuids, geofence }) {
+      // On iOS, changing the geofence stops every monitored region, so the beacons come second.
+      // They are registered even if the geofence fails.
+      try {
+        await updateGeofence(geofence);
+      } finally {
+        await monitorBeacons(uuids);
+      }
+    },
+    async stop() {
+      await unregisterTask(GEOFENCE_TASK_NAME);
+      await unregisterTask(BEACON_TASK_NAME);
+    },
+  };
+}
