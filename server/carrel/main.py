@@ -49,8 +49,7 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
         responses={"default": {"model": ErrorResponse, "description": "Refusal or failure"}},
         generate_unique_id_function=lambda route: route.name,
         # The interactive pages load their scripts from a CDN.
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     app.state.context = create_context(settings, clock)
     app.state.library_system = create_library_system(settings)

@@ -15,6 +15,8 @@ CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 5
 # Connection exception, insufficient resources, operator intervention.
 OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
+# JIT compilation adds 10-100 ms to a plan with a high estimate, which no query here repays.
+SERVER_SETTINGS = {"jit": "off"}
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -26,7 +28,9 @@ class DatabaseConnectionError(SQLAlchemyError):
 async def open_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Record]":
     # asyncpg parses the URL itself, so libpq parameters such as sslmode keep working.
     try:
-        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+        return await asyncpg.connect(
+            database_url, timeout=CONNECT_TIMEOUT_SECONDS, server_settings=SERVER_SETTINGS
+        )
     except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
         raise DatabaseConnectionError(f"cannot connect to PostgreSQL: {error}") from error
 

@@ -7,6 +7,7 @@ from sqlmodel import select
 
 from carrel.core.dependencies import SessionDep, SettingsDep
 from carrel.core.schemas import ApiModel
+from carrel.models.hold import MAX_ACTIVE_HOLDS
 
 router = APIRouter(tags=["system"])
 
@@ -25,6 +26,7 @@ class ConfigResponse(ApiModel):
     library_name: str
     time_zone: str
     e_learning_url: str | None
+    max_active_holds: int
     geofence: Geofence | None
 
 
@@ -49,4 +51,5 @@ async def get_config(settings: SettingsDep) -> ConfigResponse:
         time_zone=settings.library_time_zone.key,
         e_learning_url=str(settings.e_learning_url) if settings.e_learning_url else None,
         geofence=geofence,
+        max_active_holds=MAX_ACTIVE_HOLDS,
     )

@@ -17,7 +17,7 @@ from dev.demo.seed import seed_demo_data
 from dev.library_system import LibrarySystemState
 from dev.storage import delete_all_rows, delete_redis_keys
 
-router = APIRouter()
+router = APIRouter(prefix="/dev")
 
 
 class Login(ApiModel):

@@ -35,7 +35,7 @@ async def test_access_token_expires_by_the_injected_clock(client, clock, tokens)
 async def test_access_token_with_another_signature_is_rejected(client, tokens):
     claims = jwt.decode(tokens["accessToken"], options={"verify_signature": False})
 
-    response = await get_me(client, jwt.encode(claims, "x" * 32))
+    response = await get_me(client, jwt.encode(claims, jwt.Key.load("x" * 32, "HS256")))
 
     assert response.status_code == 401
 
