@@ -27,6 +27,8 @@ export interface PresenceState {
   /** The number of the newest report. It never decreases. */
   sequenceNumber: number;
   pendingReport: PresenceReport | null;
+  /** The last sighting before a signal loss, until the server acknowledges a report after it. */
+  unacknowledgedLossAt: number | null;
 }
 
 export type PresenceStore = StoreApi<PresenceState>;
@@ -41,6 +43,7 @@ export const INITIAL_PRESENCE_STATE: PresenceState = {
   assignmentId: null,
   sequenceNumber: 0,
   pendingReport: null,
+  unacknowledgedLossAt: null,
 };
 
 export function createPresenceStore(storage: KeyValueStorage): PresenceStore {
