@@ -1,3 +1,5 @@
+import { startNoticeController } from '@/features/notifications/notice-controller';
+import { startPresenceController } from '@/features/presence/presence-controller';
 import { createApiClient } from '@/lib/api-client';
 import { createHttpTransport } from '@/lib/http-transport';
 import { startOfflineCache } from '@/lib/offline-cache';
@@ -6,8 +8,11 @@ import type { AppRuntime } from '@/providers/runtime-provider';
 import type { DeviceServices } from '@/services/device-services';
 import type { Unsubscribe } from '@/services/subscription';
 import { createConnectivityStore, trackReachability } from '@/store/connectivity-store';
+import { createPermissionStore } from '@/store/permission-store';
+import { createPresenceStore } from '@/store/presence-store';
 import { createServerClock } from '@/store/server-clock';
 import { createSession } from '@/store/session';
+import { createSettingsStore } from '@/store/settings-store';
 
 import { startConnectivityMonitor } from './connectivity-monitor';
 import { startQuerySync } from './query-sync';
@@ -36,6 +41,9 @@ export function createAppRuntime(services: DeviceServices): AppRuntime {
     serverClock,
     session,
     connectivityStore,
+    settingsStore: createSettingsStore(storage),
+    presenceStore: createPresenceStore(storage),
+    permissionStore: createPermissionStore(services.permissions),
     ready: offlineCache.ready,
     dispose: () => {
       stopFunctions.forEach((stop) => stop());
@@ -43,11 +51,14 @@ export function createAppRuntime(services: DeviceServices): AppRuntime {
     },
   };
 
+  const notices = startNoticeController(runtime);
   // startQuerySync comes before the controllers, so that they see an empty cache at sign-out.
   const stopFunctions: Unsubscribe[] = [
     offlineCache.dispose,
     startQuerySync(runtime, offlineCache),
     startConnectivityMonitor(runtime),
+    startPresenceController(runtime, notices.syncNotices),
+    notices.stop,
   ];
 
   return runtime;

@@ -6,8 +6,11 @@ import type { ApiClient } from '@/lib/api-client';
 import { refetchStaleQueries } from '@/lib/query-client';
 import type { DeviceServices } from '@/services/device-services';
 import type { ConnectivityStore } from '@/store/connectivity-store';
+import type { PermissionStore } from '@/store/permission-store';
+import type { PresenceStore } from '@/store/presence-store';
 import type { ServerClock } from '@/store/server-clock';
 import type { Session } from '@/store/session';
+import type { SettingsStore } from '@/store/settings-store';
 
 /** All state of one running app. It works with no component mounted. */
 export interface AppRuntime {
@@ -17,6 +20,9 @@ export interface AppRuntime {
   serverClock: ServerClock;
   session: Session;
   connectivityStore: ConnectivityStore;
+  settingsStore: SettingsStore;
+  presenceStore: PresenceStore;
+  permissionStore: PermissionStore;
   /** Resolves once the offline cache is restored. The stores are restored synchronously. */
   ready: Promise<void>;
   /** Stops every subscription and timer. Stored data stays, as when the process ends. */
