@@ -20,7 +20,7 @@ export function createApiClient(baseUrl: string, transport: HttpTransport): ApiC
   });
 }
 
-type ApiResult<Data> =
+export type ApiResult<Data> =
   | { data: Data; error?: never; response: Response }
   | { data?: never; error: unknown; response: Response };
 

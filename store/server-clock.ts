@@ -17,6 +17,8 @@ export interface ServerClock {
   now: () => number;
   /** Server time minus phone time. It persists, for wakes without a connection. */
   getOffsetMs: () => number;
+  /** Converts a `Date.now()` value, such as a query's `dataUpdatedAt`, to server time. */
+  fromSystemTime: (systemTime: number) => number;
   /** Calls `listener` when the offset changes. */
   subscribe: (listener: () => void) => Unsubscribe;
   /** Returns a transport that updates the offset from each response. */
@@ -32,6 +34,7 @@ export function createServerClock(clock: Clock, storage: KeyValueStorage): Serve
     }),
   );
   const getOffsetMs = (): number => store.getState().offsetMs;
+  const now = (): number => clock.now() + getOffsetMs();
 
   function updateOffset(response: Response, sentAt: number): void {
     const header = response.headers.get('X-Server-Time');
@@ -43,8 +46,9 @@ export function createServerClock(clock: Clock, storage: KeyValueStorage): Serve
   }
 
   return {
-    now: () => clock.now() + getOffsetMs(),
+    now,
     getOffsetMs,
+    fromSystemTime: (systemTime) => now() - (Date.now() - systemTime),
     subscribe: store.subscribe,
     observeTransport: (transport) => async (request) => {
       const sentAt = clock.now();

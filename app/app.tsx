@@ -1,0 +1,53 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { ToastHost } from '@/components/ui/toast-host';
+import { useMemberSync } from '@/features/auth/hooks/use-member-sync';
+import { useConfig } from '@/hooks/use-config';
+import { useTheme } from '@/hooks/use-theme';
+import { RuntimeProvider, type AppRuntime } from '@/providers/runtime-provider';
+import { ThemeProvider } from '@/providers/theme-provider';
+
+import { ErrorBoundary } from './error-boundary';
+import { RootNavigator } from './navigation/root-navigator';
+import { useErrorToasts } from './use-error-toasts';
+import { useStartup } from './use-startup';
+
+function AppContent(): ReactElement {
+  const { scheme } = useTheme();
+  useErrorToasts();
+  useMemberSync();
+  // A permanent observer, so that the time zone is refetched on whichever screen the app opens.
+  useConfig();
+
+  return (
+    <>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <RootNavigator />
+      <ToastHost />
+    </>
+  );
+}
+
+export function App({ runtime }: { runtime: AppRuntime }): ReactElement | null {
+  const appearance = useStore(runtime.settingsStore, (settings) => settings.appearance);
+  const isReady = useStartup(runtime);
+  if (!isReady) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ThemeProvider appearance={appearance}>
+          <RuntimeProvider runtime={runtime}>
+            <ErrorBoundary runtime={runtime}>
+              <AppContent />
+            </ErrorBoundary>
+          </RuntimeProvider>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

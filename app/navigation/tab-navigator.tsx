@@ -1,0 +1,65 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HomeScreen } from '@/app/screens/home-screen';
+import { SettingsScreen } from '@/app/screens/settings-screen';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { spacing } from '@/constants/layout';
+import { fontFamilies } from '@/constants/typography';
+import { useTheme } from '@/hooks/use-theme';
+import type { TabParamList } from '@/lib/navigation';
+
+const TAB_BAR_HEIGHT = 62;
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
+  return { title, tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} /> };
+}
+
+export function TabNavigator(): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.secondaryText,
+        // Five labels cannot grow side by side; iOS shows a large label on a long press instead.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [
+          styles.bar,
+          { backgroundColor: colors.background, height: TAB_BAR_HEIGHT + insets.bottom },
+        ],
+      }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('Home', 'grid')} />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions('Settings', 'settings')}
+      />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: spacing.xs, elevation: 0 },
+  label: {
+    fontFamily: fontFamilies.bold,
+    // Overrides the navigation theme's weight, with which Android would drop the font family.
+    fontWeight: 'normal',
+    fontSize: 11,
+    lineHeight: 15,
+    // Extends into the button's padding, so that "My Library" fits at 320 pt.
+    marginHorizontal: -5,
+  },
+});

@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { useSignOut } from '@/features/auth/hooks/use-sign-out';
+import { useAssignment } from '@/hooks/use-assignment';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useLibraryTimeZone } from '@/hooks/use-library-time-zone';
+import type { AssignmentResponse } from '@/lib/api-types.generated';
+import { formatTime } from '@/utils/dates';
+
+interface SeatWarningProps {
+  assignment: AssignmentResponse;
+  canRelease: boolean;
+}
+
+function SeatWarning({ assignment, canRelease }: SeatWarningProps): ReactElement {
+  const endTime = formatTime(assignment.autoReleaseAt ?? assignment.endsAt, useLibraryTimeZone());
+  const message = canRelease
+    ? 'Signing out releases it for someone else.'
+    : `You're offline, so it stays booked in your name until ${endTime}.`;
+
+  return (
+    <Banner
+      tone="warning"
+      icon="chair"
+      title={`You have seat ${assignment.seatLabel}`}
+      message={message}
+    />
+  );
+}
+
+export function SignOutButton(): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { data: assignment, refetch: refetchAssignment } = useAssignment();
+  const isOnline = useIsOnline();
+  const signOut = useSignOut();
+  const assignmentToRelease = assignment && isOnline ? assignment : null;
+
+  function openSheet(): void {
+    // The seat may have been booked or released on the member's other device.
+    void refetchAssignment();
+    setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <Button label="Sign out" icon="log-out" variant="danger" onPress={openSheet} />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title="Sign out of Carrel?"
+        message="Your library card, saved lists and reminders are removed from this phone."
+        confirmLabel={assignmentToRelease ? 'Release seat and sign out' : 'Yes, sign out'}
+        cancelLabel="Stay signed in"
+        isDestructive
+        isPending={signOut.isPending}
+        onConfirm={() => signOut.mutate(assignmentToRelease)}
+      >
+        {assignment && <SeatWarning assignment={assignment} canRelease={isOnline} />}
+      </ConfirmSheet>
+    </>
+  );
+}

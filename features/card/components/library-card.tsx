@@ -1,0 +1,59 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { fixedColors, gradients, shadows } from '@/constants/colors';
+import { radii, spacing } from '@/constants/layout';
+import { MEMBER_TYPE_LABELS } from '@/constants/member-types';
+import { useMaxBrightness } from '@/features/card/hooks/use-max-brightness';
+import { useConfig } from '@/hooks/use-config';
+import type { MemberResponse } from '@/lib/api-types.generated';
+
+import { Barcode } from './barcode';
+
+export function LibraryCard({ member }: { member: MemberResponse }): ReactElement {
+  const libraryName = useConfig().data?.libraryName ?? 'Library';
+  useMaxBrightness();
+
+  return (
+    <View style={styles.shadow}>
+      <LinearGradient
+        colors={gradients.seat}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.card}
+      >
+        <View style={styles.details}>
+          <View style={styles.library}>
+            <View style={styles.mark}>
+              <Icon name="chair" size={22} color={fixedColors.brand} />
+            </View>
+            <Text variant="bodyStrong" style={styles.libraryName}>
+              {libraryName}
+            </Text>
+          </View>
+          <Text variant="eyebrow" style={styles.memberType}>
+            {MEMBER_TYPE_LABELS[member.type]}
+          </Text>
+          <Text variant="title" style={styles.memberName}>
+            {member.name}
+          </Text>
+        </View>
+        <Barcode libraryId={member.libraryId} />
+      </LinearGradient>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shadow: { borderRadius: radii.hero, boxShadow: shadows.floating },
+  card: { gap: spacing.xs, padding: spacing.sm, borderRadius: radii.hero },
+  details: { padding: spacing.sm },
+  library: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: 40 },
+  mark: { padding: 9, borderRadius: radii.button, backgroundColor: fixedColors.white },
+  libraryName: { flex: 1, color: fixedColors.onGradient },
+  memberType: { color: fixedColors.onGradientSecondary },
+  memberName: { color: fixedColors.onGradient },
+});

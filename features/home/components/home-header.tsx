@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/layout';
+import { getGreeting } from '@/features/home/greeting';
+import { useLibraryTimeZone } from '@/hooks/use-library-time-zone';
+import { useMember } from '@/hooks/use-member';
+import { useNow } from '@/hooks/use-now';
+
+export function HomeHeader({ children }: { children: ReactNode }): ReactElement {
+  const member = useMember();
+  const greeting = getGreeting(useNow(), useLibraryTimeZone());
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text variant="label" color="secondaryText">
+          {greeting}
+        </Text>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.6}
+        >
+          {member ? member.name.split(' ')[0] : 'Carrel'}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flex: 1 },
+});
