@@ -103,7 +103,7 @@ async def upsert_records(session: AsyncSession, records: Sequence[CatalogRecord]
 
     connection = await get_bulk_connection(session)
     written = await connection.execute(UPSERT_RECORDS, {"rows": json.dumps([*rows.values()])})
-    is_created_by_id = dict(written.tuples().all())
+    is_created_by_id = {item_id: is_created for item_id, is_created in written}
     if is_created_by_id:
         await add_words(connection, words)
     created_count = sum(is_created_by_id.values())

@@ -1,0 +1,19 @@
+"""Cleans imported text for storage."""
+
+import re
+import unicodedata
+
+# Keys are indexed, and PostgreSQL limits the size of an index entry.
+MAX_KEY_LENGTH = 200
+
+# Control characters other than whitespace, zero-width spaces and direction marks.
+INVISIBLE_PATTERN = re.compile(
+    "[\x00-\x08\x0e-\x1b\x7f-\x84\x86-\x9f\u200b\u200e\u200f\u202a-\u202e\ufeff]"
+)
+
+
+def clean_text(text: str) -> str:
+    """Compose accents, drop invisible characters and collapse whitespace."""
+    if not (text.isascii() and text.isprintable()):
+        text = unicodedata.normalize("NFC", INVISIBLE_PATTERN.sub("", text))
+    return " ".join(text.split())
