@@ -12,6 +12,7 @@ import {
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { LibraryCardScreen } from '@/app/screens/library-card-screen';
+import { PermissionsScreen } from '@/app/screens/permissions-screen';
 import { SignInScreen } from '@/app/screens/sign-in-screen';
 import { useTheme } from '@/hooks/use-theme';
 import type { RootStackParamList } from '@/lib/navigation';
@@ -45,6 +46,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer ref={navigation} theme={navigationTheme} onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Permissions" component={PermissionsScreen} />
         <Stack.Group screenOptions={MODAL_OPTIONS}>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="LibraryCard" component={LibraryCardScreen} />

@@ -39,8 +39,12 @@ export function startScanController(runtime: AppRuntime): Unsubscribe {
     watchQuery(runtime, beaconsQuery, handleChange),
     watchQuery(runtime, configQuery, handleChange),
     permissionStore.subscribe(handleChange),
-    // Repeats a `start` call that failed.
-    services.lifecycle.subscribe(handleChange),
+    services.lifecycle.subscribe((isForeground) => {
+      if (!isForeground) return;
+      // Android can end a scan without an event, and `start` revives it.
+      appliedOptionsJson = null;
+      handleChange();
+    }),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
