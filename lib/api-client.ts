@@ -20,9 +20,11 @@ export function createApiClient(baseUrl: string, transport: HttpTransport): ApiC
   });
 }
 
-export type ApiResult<Data> =
-  | { data: Data; error?: never; response: Response }
-  | { data?: never; error: unknown; response: Response };
+export interface ApiResult<Data> {
+  data?: Data;
+  error?: unknown;
+  response: Response;
+}
 
 /** Returns the body of a 2xx response and throws an `ApiError` for any other status. */
 export async function unwrapResponse<Data>(result: Promise<ApiResult<Data>>): Promise<Data> {
