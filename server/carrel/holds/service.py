@@ -95,7 +95,7 @@ async def cancel_hold(
     if hold.status not in ACTIVE_HOLD_STATUSES:
         raise HoldNotCancellableError
 
-    await library_system.cancel_hold(member.external_id, hold.external_id)
+    await library_system.cancel_hold(hold.external_id)
     set_hold_status(hold, HoldStatus.CANCELLED)
     await reconcile_items(session, [hold.item_id], today)
     return hold

@@ -6,7 +6,7 @@ from contextlib import asynccontextmanager
 import httpx
 from pydantic import ValidationError
 
-from carrel.core.errors import ConflictError, ServiceUnavailableError
+from carrel.core.errors import ApiError, ConflictError, ServiceUnavailableError
 
 logger = logging.getLogger(__name__)
 
@@ -27,6 +27,12 @@ class UnconfirmedWriteError(LibrarySystemUnavailableError):
 
     code = "library_system_unconfirmed"
     message = "The library system didn't confirm that. Check My Library before trying again"
+
+
+class PasswordExpiredError(ApiError):
+    status_code = 401
+    code = "password_expired"
+    message = "Your password has expired. Change it on the library's website"
 
 
 class LibrarySystemRefusalError(ConflictError):
@@ -56,11 +62,12 @@ async def translate_failures(
 
 
 def describe_failure(error: Exception, timeout_seconds: float) -> str:
-    """Describe `error` without the URL or body, which can hold a member's data."""
+    """Describe `error` without the query or body, which can hold personal data."""
     if isinstance(error, TimeoutError):
         return f"no reply within {timeout_seconds:g} s"
     if isinstance(error, httpx.HTTPStatusError):
-        return f"unexpected HTTP status {error.response.status_code}"
+        route = f"{error.request.method} {error.request.url.path}"
+        return f"{route} answered {error.response.status_code}"
     if isinstance(error, ValidationError):
         detail = error.errors()[0]
         field = ".".join(str(part) for part in detail["loc"]) or "body"

@@ -88,17 +88,13 @@ class LibrarySystem(Protocol):
     async def get_loan_history(self, member_external_id: str) -> list[LoanRecord] | None:
         """Return the returned loans, or None if the library system holds no circulation data."""
 
-    async def renew_loan(
-        self, member_external_id: str | None, loan_external_id: str | None, proposal: Renewal
-    ) -> Renewal:
+    async def renew_loan(self, loan_external_id: str | None, proposal: Renewal) -> Renewal:
         """Return the renewal that the library system granted, which may differ from `proposal`."""
 
     async def create_hold(
         self, member_external_id: str | None, record_id: str
     ) -> HoldPlacement: ...
 
-    async def cancel_hold(
-        self, member_external_id: str | None, hold_external_id: str | None
-    ) -> None: ...
+    async def cancel_hold(self, hold_external_id: str | None) -> None: ...
 
     async def aclose(self) -> None: ...

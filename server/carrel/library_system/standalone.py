@@ -71,17 +71,13 @@ class StandaloneLibrarySystem:
     async def get_loan_history(self, member_external_id: str) -> None:
         return None
 
-    async def renew_loan(
-        self, member_external_id: str | None, loan_external_id: str | None, proposal: Renewal
-    ) -> Renewal:
+    async def renew_loan(self, loan_external_id: str | None, proposal: Renewal) -> Renewal:
         return proposal
 
     async def create_hold(self, member_external_id: str | None, record_id: str) -> HoldPlacement:
         return HoldPlacement()
 
-    async def cancel_hold(
-        self, member_external_id: str | None, hold_external_id: str | None
-    ) -> None:
+    async def cancel_hold(self, hold_external_id: str | None) -> None:
         return None
 
     async def aclose(self) -> None:

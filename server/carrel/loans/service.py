@@ -36,7 +36,7 @@ async def extend_loan(
         raise refusal
 
     proposal = Renewal(due_date=calculate_due_date(today), renew_count=loan.renew_count + 1)
-    renewal = await library_system.renew_loan(member.external_id, loan.external_id, proposal)
+    renewal = await library_system.renew_loan(loan.external_id, proposal)
     loan.due_date = renewal.due_date
     loan.renew_count = renewal.renew_count
     loan.renewed_at = now
