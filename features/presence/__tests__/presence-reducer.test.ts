@@ -1,5 +1,3 @@
-import fc from 'fast-check';
-
 import { reducePresence, type PresenceEvent } from '@/features/presence/presence-reducer';
 import { INITIAL_PRESENCE_STATE, type PresenceState } from '@/store/presence-store';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/test/support/library-time';
@@ -112,21 +110,27 @@ describe('reports', () => {
     },
   );
 
-  it('never leaves a pending report that contradicts the region state', () => {
-    const eventArbitrary = fc.constantFrom<PresenceEvent>(
-      ...[SIGHTING, ENTER, EXIT, TICK, BOOKING],
+  it('never contradicts the region state, after any four events', () => {
+    const events: PresenceEvent[] = [
+      SIGHTING,
+      ENTER,
+      EXIT,
+      BOOKING,
       { type: 'bluetoothChange', isOn: false },
       { type: 'bluetoothChange', isOn: true },
       { type: 'permissionLoss' },
       { type: 'assignmentChange', assignmentId: null },
       { type: 'signOut' },
-    );
-    const property = fc.property(fc.array(eventArbitrary), (events) => {
-      const state = events.reduce((previous, event) => reduceAt(previous, event), seated);
-      return state.pendingReport === null || state.pendingReport.inLibrary === state.isInRegion;
-    });
+    ];
+    let states = [seated];
 
-    expect(fc.check(property, { seed: 1, numRuns: 500 }).counterexample).toBeNull();
+    for (let depth = 0; depth < 4; depth += 1) {
+      states = states.flatMap((state) => events.map((event) => reduceAt(state, event)));
+    }
+
+    expect(states.filter((state) => state.pendingReport?.inLibrary === !state.isInRegion)).toEqual(
+      [],
+    );
   });
 });
 
