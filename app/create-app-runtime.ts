@@ -7,6 +7,7 @@ import { createQueryClient } from '@/lib/query-client';
 import type { AppRuntime } from '@/providers/runtime-provider';
 import type { DeviceServices } from '@/services/device-services';
 import type { Unsubscribe } from '@/services/subscription';
+import { createCatalogStore } from '@/store/catalog-store';
 import { createConnectivityStore, trackReachability } from '@/store/connectivity-store';
 import { createPermissionStore } from '@/store/permission-store';
 import { createPresenceStore } from '@/store/presence-store';
@@ -41,6 +42,7 @@ export function createAppRuntime(services: DeviceServices): AppRuntime {
     serverClock,
     session,
     connectivityStore,
+    catalogStore: createCatalogStore(storage),
     settingsStore: createSettingsStore(storage),
     presenceStore: createPresenceStore(storage),
     permissionStore: createPermissionStore(services.permissions),

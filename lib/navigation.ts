@@ -7,6 +7,7 @@ export type MyLibraryTab = 'loans' | 'holds' | 'history';
 export interface SearchParams {
   query?: string;
   field?: 'all' | 'title' | 'author' | 'isbn' | 'subject';
+  availableOnly?: boolean;
   /** A new value moves the focus to the search input. */
   focusRequestId?: number;
 }

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { ApiClient } from '@/lib/api-client';
 import { refetchStaleQueries } from '@/lib/query-client';
 import type { DeviceServices } from '@/services/device-services';
+import type { CatalogStore } from '@/store/catalog-store';
 import type { ConnectivityStore } from '@/store/connectivity-store';
 import type { PermissionStore } from '@/store/permission-store';
 import type { PresenceStore } from '@/store/presence-store';
@@ -20,6 +21,7 @@ export interface AppRuntime {
   serverClock: ServerClock;
   session: Session;
   connectivityStore: ConnectivityStore;
+  catalogStore: CatalogStore;
   settingsStore: SettingsStore;
   presenceStore: PresenceStore;
   permissionStore: PermissionStore;

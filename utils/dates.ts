@@ -36,6 +36,11 @@ export function formatDate(date: CalendarDate): string {
   return format(parseISO(date), 'd MMM');
 }
 
+/** "18 Jan 2027". */
+export function formatDateWithYear(date: CalendarDate): string {
+  return format(parseISO(date), 'd MMM yyyy');
+}
+
 /** "Mon 18 Jan". */
 export function formatDateWithWeekday(date: CalendarDate): string {
   return format(parseISO(date), 'EEE d MMM');
