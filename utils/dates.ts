@@ -41,6 +41,11 @@ export function formatDateWithYear(date: CalendarDate): string {
   return format(parseISO(date), 'd MMM yyyy');
 }
 
+/** "January 2027". */
+export function formatMonth(date: CalendarDate): string {
+  return format(parseISO(date), 'MMMM yyyy');
+}
+
 /** "Mon 18 Jan". */
 export function formatDateWithWeekday(date: CalendarDate): string {
   return format(parseISO(date), 'EEE d MMM');

@@ -4,7 +4,8 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { fixedColors, shadows } from '@/constants/colors';
 import { fontFamilies } from '@/constants/typography';
-import { getCoverGradient, getMainTitle, getTitleInitials } from '@/utils/covers';
+import { getCoverGradient } from '@/utils/covers';
+import { getTitleInitials, splitTitle } from '@/utils/titles';
 
 export const COVER_SIZES = {
   small: { width: 54, height: 78, fontSize: 20, lineCount: 1 },
@@ -41,7 +42,7 @@ export function BookCover({ itemId, title, size = 'small' }: BookCoverProps): Re
           numberOfLines={lineCount}
           style={[styles.title, { fontSize, lineHeight: Math.round(fontSize * 1.35) }]}
         >
-          {size === 'small' ? getTitleInitials(title) : getMainTitle(title)}
+          {size === 'small' ? getTitleInitials(title) : splitTitle(title).mainTitle}
         </Text>
         <View style={styles.rule} />
       </LinearGradient>

@@ -1,0 +1,91 @@
+import { FlashList } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { RefreshControl } from '@/components/ui/refresh-control';
+import { SCREEN_GUTTER, spacing } from '@/constants/layout';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useTheme } from '@/hooks/use-theme';
+import { getErrorMessage } from '@/lib/api-error';
+
+type PagedListProps<Item> = {
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+  renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;
+  header: ReactNode;
+  /** Shown below the header while there are no items: the loading, error or empty state. */
+  fallback: ReactElement;
+  /** Shown below the last page. */
+  endNote?: ReactNode;
+  testID: string;
+};
+
+/** A list that pulls to refresh and loads the next page of `query` as it scrolls. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  header,
+  fallback,
+  endNote,
+  testID,
+}: PagedListProps<Item>): ReactElement {
+  const { colors } = useTheme();
+  const { isRefreshing, refresh } = usePullToRefresh(query.refetch);
+
+  // A row added on the server between two requests shifts another row into both pages.
+  const items = useMemo(() => {
+    const pageItems = query.data?.pages.flatMap((page) => page.items) ?? [];
+    return [...new Map(pageItems.map((item) => [item.id, item])).values()];
+  }, [query.data]);
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  function renderFooter(): ReactNode {
+    if (items.length === 0) return null;
+    if (!query.hasNextPage) return endNote;
+    if (query.isError && !query.isFetching) {
+      return (
+        <Banner
+          tone="warning"
+          icon="alert-circle"
+          title="Couldn't load more"
+          message={getErrorMessage(query.error)}
+          action={{ label: 'Retry', onPress: loadNextPage }}
+        />
+      );
+    }
+    return <ActivityIndicator aria-label="Loading more" color={colors.primary} />;
+  }
+
+  return (
+    <FlashList
+      testID={testID}
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <View style={styles.cell}>{renderItem(item, items[index - 1])}</View>
+      )}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={fallback}
+      ListFooterComponent={<View style={styles.footer}>{renderFooter()}</View>}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_GUTTER },
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  cell: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { paddingBottom: spacing.xl },
+});

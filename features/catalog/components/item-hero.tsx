@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BookCover } from '@/components/ui/book-cover';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/layout';
+import { useOpenSearch } from '@/features/catalog/hooks/use-open-search';
+import type { ItemDetail } from '@/lib/api-types.generated';
+import { splitTitle } from '@/utils/titles';
+
+const COLLAPSED_AUTHOR_COUNT = 3;
+
+export function ItemHero({ item }: { item: ItemDetail }): ReactElement {
+  const openSearch = useOpenSearch();
+  const [isAuthorListExpanded, setIsAuthorListExpanded] = useState(false);
+  const { mainTitle, subtitle } = splitTitle(item.title);
+  const authors = [...new Set([...item.authors, ...item.originalAuthors])];
+  const visibleAuthors = isAuthorListExpanded ? authors : authors.slice(0, COLLAPSED_AUTHOR_COUNT);
+
+  return (
+    <View style={styles.hero}>
+      <BookCover itemId={item.id} title={item.originalTitle ?? item.title} size="large" />
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" isCentered selectable>
+          {mainTitle}
+        </Text>
+        {subtitle !== null && (
+          <Text color="secondaryText" isCentered selectable>
+            {subtitle}
+          </Text>
+        )}
+        {item.originalTitle !== null && (
+          <Text variant="cardTitle" isCentered selectable>
+            {item.originalTitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.authors}>
+        {visibleAuthors.map((author) => (
+          <Button
+            key={author}
+            label={author}
+            accessibilityHint="Searches for this author"
+            variant="plain"
+            size="small"
+            style={styles.author}
+            onPress={() => openSearch(author, 'author')}
+          />
+        ))}
+        {authors.length > visibleAuthors.length && (
+          <Button
+            label={`and ${authors.length - visibleAuthors.length} more`}
+            variant="plain"
+            size="small"
+            style={styles.author}
+            onPress={() => setIsAuthorListExpanded(true)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', marginBottom: -spacing.xs },
+  titles: { alignSelf: 'stretch', gap: 4, marginTop: spacing.lg },
+  authors: {
+    alignSelf: 'stretch',
+    minHeight: spacing.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
+  author: { maxWidth: '100%', paddingHorizontal: 8 },
+});

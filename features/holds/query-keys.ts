@@ -1,0 +1,3 @@
+export const holdQueryKeys = {
+  itemState: (itemId: string) => ['hold-state', itemId] as const,
+};

@@ -1,0 +1,3 @@
+export const loanQueryKeys = {
+  history: (year: number | null) => ['history', year] as const,
+};
