@@ -9,6 +9,7 @@ import type { DeviceServices } from '@/services/device-services';
 import type { Unsubscribe } from '@/services/subscription';
 import { createCatalogStore } from '@/store/catalog-store';
 import { createConnectivityStore, trackReachability } from '@/store/connectivity-store';
+import { createFavoriteSeatsStore } from '@/store/favorite-seats-store';
 import { createPermissionStore } from '@/store/permission-store';
 import { createPresenceStore } from '@/store/presence-store';
 import { createServerClock } from '@/store/server-clock';
@@ -46,6 +47,7 @@ export function createAppRuntime(services: DeviceServices): AppRuntime {
     settingsStore: createSettingsStore(storage),
     presenceStore: createPresenceStore(storage),
     permissionStore: createPermissionStore(services.permissions),
+    favoriteSeatsStore: createFavoriteSeatsStore(storage),
     ready: offlineCache.ready,
     dispose: () => {
       stopFunctions.forEach((stop) => stop());

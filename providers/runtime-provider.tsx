@@ -7,6 +7,7 @@ import { refetchStaleQueries } from '@/lib/query-client';
 import type { DeviceServices } from '@/services/device-services';
 import type { CatalogStore } from '@/store/catalog-store';
 import type { ConnectivityStore } from '@/store/connectivity-store';
+import type { FavoriteSeatsStore } from '@/store/favorite-seats-store';
 import type { PermissionStore } from '@/store/permission-store';
 import type { PresenceStore } from '@/store/presence-store';
 import type { ServerClock } from '@/store/server-clock';
@@ -25,6 +26,7 @@ export interface AppRuntime {
   settingsStore: SettingsStore;
   presenceStore: PresenceStore;
   permissionStore: PermissionStore;
+  favoriteSeatsStore: FavoriteSeatsStore;
   /** Resolves once the offline cache is restored. The stores are restored synchronously. */
   ready: Promise<void>;
   /** Stops every subscription and timer. Stored data stays, as when the process ends. */

@@ -11,6 +11,8 @@ import {
 } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { IsbnScannerScreen } from '@/app/screens/isbn-scanner-screen';
+import { ItemDetailScreen } from '@/app/screens/item-detail-screen';
 import { LibraryCardScreen } from '@/app/screens/library-card-screen';
 import { PermissionsScreen } from '@/app/screens/permissions-screen';
 import { SignInScreen } from '@/app/screens/sign-in-screen';
@@ -47,9 +49,11 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Permissions" component={PermissionsScreen} />
+        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
         <Stack.Group screenOptions={MODAL_OPTIONS}>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="LibraryCard" component={LibraryCardScreen} />
+          <Stack.Screen name="IsbnScanner" component={IsbnScannerScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -7,6 +7,8 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HomeScreen } from '@/app/screens/home-screen';
+import { MyLibraryScreen } from '@/app/screens/my-library-screen';
+import { SearchScreen } from '@/app/screens/search-screen';
 import { SettingsScreen } from '@/app/screens/settings-screen';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { spacing } from '@/constants/layout';
@@ -42,6 +44,16 @@ export function TabNavigator(): ReactElement {
       }}
     >
       <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('Home', 'grid')} />
+      <Tab.Screen
+        name="Search"
+        component={SearchScreen}
+        options={createTabOptions('Search', 'search')}
+      />
+      <Tab.Screen
+        name="MyLibrary"
+        component={MyLibraryScreen}
+        options={createTabOptions('My Library', 'library')}
+      />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}
