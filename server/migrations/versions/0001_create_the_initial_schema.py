@@ -65,6 +65,18 @@ def upgrade() -> None:
         sa.UniqueConstraint("library_id", name=op.f("members_library_id_key")),
     )
     op.create_table(
+        "rooms",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("opens_at", sa.Time(), nullable=False),
+        sa.Column("closes_at", sa.Time(), nullable=False),
+        sa.Column("weekday_hours", postgresql.JSONB(), nullable=False),
+        sa.Column("dated_hours", postgresql.JSONB(), nullable=False),
+        sa.Column("beacons_failed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("rooms_pkey")),
+        sa.UniqueConstraint("name", name=op.f("rooms_name_key")),
+    )
+    op.create_table(
         "search_words",
         sa.Column("word", sa.Text(collation="C"), nullable=False),
         sa.PrimaryKeyConstraint("word", name=op.f("search_words_pkey")),
@@ -87,6 +99,24 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("member_id", "section", name=op.f("account_syncs_pkey")),
+    )
+    op.create_table(
+        "beacons",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("uuid", sa.Uuid(), nullable=False),
+        sa.Column("major", sa.Integer(), nullable=False),
+        sa.Column("minor", sa.Integer(), nullable=False),
+        sa.Column(
+            "zone",
+            sa.Enum("entrance", "room", name="beaconzone", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("room_id", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["room_id"], ["rooms.id"], name=op.f("beacons_room_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("beacons_pkey")),
+        sa.UniqueConstraint("uuid", "major", "minor", name=op.f("beacons_uuid_major_minor_key")),
     )
     op.create_table(
         "copies",
@@ -120,6 +150,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("copies_item_id_idx"), "copies", ["item_id"], unique=False)
     op.create_table(
+        "daily_occupancy",
+        sa.Column("room_id", sa.Integer(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("seat_count", sa.Integer(), nullable=False),
+        sa.Column("occupied_counts", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["room_id"], ["rooms.id"], name=op.f("daily_occupancy_room_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("room_id", "day", name=op.f("daily_occupancy_pkey")),
+    )
+    op.create_table(
         "member_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Integer(), nullable=False),
@@ -135,6 +176,34 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("member_sessions_member_id_idx"), "member_sessions", ["member_id"], unique=False
+    )
+    op.create_table(
+        "seats",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("room_id", sa.Integer(), nullable=False),
+        sa.Column("label", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("row", sa.Integer(), nullable=True),
+        sa.Column("column", sa.Integer(), nullable=True),
+        sa.Column(
+            "features",
+            postgresql.ARRAY(
+                sa.Enum(
+                    "power",
+                    "window",
+                    "accessible",
+                    name="seatfeature",
+                    native_enum=False,
+                    length=32,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["room_id"], ["rooms.id"], name=op.f("seats_room_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("seats_pkey")),
+        sa.UniqueConstraint("room_id", "label", name=op.f("seats_room_id_label_key")),
     )
     op.create_table(
         "holds",
@@ -224,9 +293,126 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("returned_at IS NULL"),
     )
+    op.create_table(
+        "seat_assignments",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("member_id", sa.Integer(), nullable=True),
+        sa.Column("seat_id", sa.Integer(), nullable=False),
+        sa.Column("beacon_id", sa.Integer(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "active",
+                "away",
+                "released",
+                "expired",
+                "autoReleased",
+                name="assignmentstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("ends_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("extensions", sa.Integer(), nullable=False),
+        sa.Column("away_since", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("step_out_ends_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("auto_release_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("last_beacon_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("reporting_device_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("last_sequence_number", sa.BigInteger(), nullable=True),
+        sa.Column("ended_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "releasedByMember",
+                "releasedByStaff",
+                "timeExpired",
+                "roomClosed",
+                "leftLibrary",
+                "stepOutExpired",
+                name="endreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("staff_note", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.CheckConstraint(
+            "(ended_at IS NULL) = (state IN ('active', 'away'))",
+            name=op.f("seat_assignments_ended_at_check"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["beacon_id"],
+            ["beacons.id"],
+            name=op.f("seat_assignments_beacon_id_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("seat_assignments_member_id_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["seat_id"],
+            ["seats.id"],
+            name=op.f("seat_assignments_seat_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("seat_assignments_pkey")),
+    )
+    op.create_index(
+        op.f("seat_assignments_beacon_id_started_at_idx"),
+        "seat_assignments",
+        ["beacon_id", "started_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("seat_assignments_member_id_id_idx"),
+        "seat_assignments",
+        ["member_id", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "seat_assignments_open_member_key",
+        "seat_assignments",
+        ["member_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        "seat_assignments_open_seat_key",
+        "seat_assignments",
+        ["seat_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        op.f("seat_assignments_seat_id_idx"), "seat_assignments", ["seat_id"], unique=False
+    )
+    op.create_index(
+        op.f("seat_assignments_started_at_idx"), "seat_assignments", ["started_at"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("seat_assignments_started_at_idx"), table_name="seat_assignments")
+    op.drop_index(op.f("seat_assignments_seat_id_idx"), table_name="seat_assignments")
+    op.drop_index(
+        "seat_assignments_open_seat_key",
+        table_name="seat_assignments",
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.drop_index(
+        "seat_assignments_open_member_key",
+        table_name="seat_assignments",
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.drop_index(op.f("seat_assignments_member_id_id_idx"), table_name="seat_assignments")
+    op.drop_index(op.f("seat_assignments_beacon_id_started_at_idx"), table_name="seat_assignments")
+    op.drop_table("seat_assignments")
     op.drop_index(
         "loans_open_due_date_idx",
         table_name="loans",
@@ -249,12 +435,16 @@ def downgrade() -> None:
         postgresql_where=sa.text("status IN ('waiting', 'ready') AND external_id IS NULL"),
     )
     op.drop_table("holds")
+    op.drop_table("seats")
     op.drop_index(op.f("member_sessions_member_id_idx"), table_name="member_sessions")
     op.drop_table("member_sessions")
+    op.drop_table("daily_occupancy")
     op.drop_index(op.f("copies_item_id_idx"), table_name="copies")
     op.drop_table("copies")
+    op.drop_table("beacons")
     op.drop_table("account_syncs")
     op.drop_table("search_words")
+    op.drop_table("rooms")
     op.drop_table("members")
     op.drop_index(
         "catalog_items_search_vector_idx", table_name="catalog_items", postgresql_using="gin"
