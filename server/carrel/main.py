@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from carrel.accounts.limiter import create_library_system_limiter
+from carrel.assignments.router import router as assignments_router
 from carrel.auth.router import router as auth_router
 from carrel.catalog.router import router as catalog_router
 from carrel.core.clock import Clock, SystemClock
@@ -20,10 +21,14 @@ from carrel.core.settings import Settings, load_settings
 from carrel.holds.router import router as holds_router
 from carrel.library_system.factory import create_library_system
 from carrel.loans.router import router as loans_router
+from carrel.rooms.router import STAMP_HEADER
+from carrel.rooms.router import router as rooms_router
 from carrel.system.router import router as system_router
 
 # Routes are matched in order, so the most frequent ones come first.
 ROUTERS = [
+    rooms_router,
+    assignments_router,
     catalog_router,
     loans_router,
     holds_router,
@@ -65,6 +70,6 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
             allow_origins=settings.cors_allowed_origins,
             allow_methods=["*"],
             allow_headers=["*"],
-            expose_headers=[SERVER_TIME_HEADER, "ETag", "X-Data-As-Of"],
+            expose_headers=[SERVER_TIME_HEADER, STAMP_HEADER, "ETag", "X-Data-As-Of"],
         )
     return app

@@ -6,9 +6,12 @@ from carrel.core.settings import load_settings
 from carrel.core.task_queue import create_task_queue
 
 TASK_MODULES = [
+    "carrel.assignments.tasks",
     "carrel.auth.tasks",
 ]
 TASK_INTERVALS = {
+    "assignments.apply_deadlines": timedelta(seconds=30),
+    "assignments.maintain_history": timedelta(hours=1),
     "auth.purge_sessions": timedelta(hours=6),
 }
 
