@@ -51,7 +51,7 @@ export function SignOutButton(): ReactElement {
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Sign out of Carrel?"
-        message="Your library card, saved lists and reminders are removed from this phone."
+        message="You won't see your library card or get reminders until you sign in again."
         confirmLabel={assignmentToRelease ? 'Release seat and sign out' : 'Yes, sign out'}
         cancelLabel="Stay signed in"
         isDestructive
