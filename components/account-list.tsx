@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { IconName } from '@/components/ui/icon';
+import { useAccountDataTime } from '@/hooks/use-account-data-time';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
 import { BookListSkeleton } from './book-card';
@@ -64,7 +65,7 @@ export function AccountList<Item>({
 
   return (
     <ScrollContent pullToRefresh={usePullToRefresh(query.refetch)}>
-      <OfflineBanner query={query} />
+      <OfflineBanner query={query} dataAsOf={useAccountDataTime()} />
       {notice}
       {query.data?.length ? children(query.data) : <AccountListFallback {...fallbackProps} />}
     </ScrollContent>

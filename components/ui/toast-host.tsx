@@ -56,7 +56,7 @@ const toastConfig = { success: renderToast, error: renderToast, info: renderToas
 
 /**
  * Draws toasts and plays the success haptic. A native modal covers the root view, so each sheet
- * and modal screen renders its own host as its last child. The newest host receives `showToast`.
+ * renders its own host as its last child. The newest host receives `showToast`.
  */
 export function ToastHost(): ReactElement {
   const { haptics } = useRuntime().services;

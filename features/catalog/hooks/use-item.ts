@@ -10,7 +10,8 @@ export function useItem(itemId: string): UseQueryResult<ItemDetail> {
 
   return useQuery({
     queryKey: catalogQueryKeys.item(itemId),
-    queryFn: () => unwrapResponse(api.GET('/items/{id}', { params: { path: { id: itemId } } })),
+    queryFn: () =>
+      unwrapResponse(api.GET('/items/{item_id}', { params: { path: { item_id: itemId } } })),
     // Extending a loan or cancelling a hold changes the copies.
     staleTime: 0,
     meta: { persist: true },

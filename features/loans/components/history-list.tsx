@@ -8,6 +8,7 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { useLoanHistory } from '@/features/loans/hooks/use-loan-history';
+import { useAccountDataTime } from '@/hooks/use-account-data-time';
 import { useLibraryTimeZone } from '@/hooks/use-library-time-zone';
 import type { PastLoanResponse } from '@/lib/api-types.generated';
 import { formatDate, formatDateWithYear, formatMonth, getCalendarDate } from '@/utils/dates';
@@ -49,6 +50,7 @@ function HistoryRow({ loan, previousLoan }: HistoryRowProps): ReactElement {
 export function HistoryList(): ReactElement {
   const [selectedYear, setSelectedYear] = useState<number | null>(null);
   const history = useLoanHistory(selectedYear);
+  const dataAsOf = useAccountDataTime();
   // Read from the unfiltered query, so that the chips stay while another year loads.
   const years = useLoanHistory(null).data?.pages[0]?.years ?? [];
   const totalCount = history.data?.pages[0]?.totalCount ?? 0;
@@ -60,7 +62,7 @@ export function HistoryList(): ReactElement {
       renderItem={(loan, previousLoan) => <HistoryRow loan={loan} previousLoan={previousLoan} />}
       header={
         <>
-          <OfflineBanner query={history} />
+          <OfflineBanner query={history} dataAsOf={dataAsOf} />
           {years.length > 0 && (
             <ChipRow>
               {[null, ...years].map((year) => (
