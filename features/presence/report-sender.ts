@@ -28,8 +28,8 @@ export function createReportSender(
 
   async function postReport(report: PresenceReport): Promise<void> {
     const assignment = await unwrapResponse(
-      api.POST('/assignments/{assignmentId}/presence', {
-        params: { path: { assignmentId: report.assignmentId } },
+      api.POST('/assignments/{assignment_id}/presence', {
+        params: { path: { assignment_id: report.assignmentId } },
         body: {
           inLibrary: report.inLibrary,
           lastBeaconAt: new Date(report.lastBeaconAt + serverClock.getOffsetMs()).toISOString(),
