@@ -37,7 +37,7 @@ SELECT_SUMMARIES = (
         col(CatalogItem.original_title),
         col(CatalogItem.authors),
         col(CatalogItem.year),
-        col(CatalogItem.isbn),
+        col(CatalogItem.isbns)[1].label("isbn"),
         col(CatalogItem.call_number),
         col(CatalogItem.subjects),
         AVAILABILITY,
@@ -72,7 +72,7 @@ async def get_item_detail(session: AsyncSession, item_id: int) -> ItemDetail:
     row = result.mappings().one_or_none()
     if row is None:
         raise ItemNotFoundError
-    copies = await session.scalars(
+    copies = await session.exec(
         select(Copy)
         .where(col(Copy.item_id) == item_id, ~col(Copy.is_withdrawn))
         .order_by(
@@ -82,4 +82,4 @@ async def get_item_detail(session: AsyncSession, item_id: int) -> ItemDetail:
             col(Copy.id),
         )
     )
-    return ItemDetail.model_validate(nest_availability(row) | {"copies": copies.all()})
+    return ItemDetail.model_validate(nest_availability(row) | {"copies": copies.scalars().all()})

@@ -1,7 +1,7 @@
 """Records and copies as a source (a file or the library system) describes them."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
 from datetime import date
 
 from carrel.models.catalog import CopyStatus
@@ -10,13 +10,15 @@ from carrel.models.catalog import CopyStatus
 SUBDIVISION_SEPARATOR = " — "
 
 
-@dataclass(slots=True)
+@dataclass
 class CatalogRecord:
+    """Each field is the column of `CatalogItem` with the same name."""
+
     record_id: str
     title: str
     authors: Sequence[str] = ()
     year: int | None = None
-    # Without hyphens. The first is shown; all are searchable.
+    # Without hyphens.
     isbns: Sequence[str] = ()
     call_number: str = ""
     subjects: Sequence[str] = ()
@@ -24,12 +26,14 @@ class CatalogRecord:
     publisher: str | None = None
     original_title: str | None = None
     original_authors: Sequence[str] = ()
-    # Searchable but not shown: uniform and variant titles, original-script subjects.
     other_titles: Sequence[str] = ()
     other_subjects: Sequence[str] = ()
 
 
-@dataclass(slots=True)
+RECORD_FIELDS = tuple(field.name for field in fields(CatalogRecord))
+
+
+@dataclass
 class CopyRecord:
     """The key is `external_id` if set, otherwise `barcode`. One of the two is required."""
 
@@ -39,3 +43,8 @@ class CopyRecord:
     location: str = ""
     status: CopyStatus = CopyStatus.AVAILABLE
     due_date: date | None = None
+
+
+def format_generated_barcode(record_id: str, copy_number: int) -> str:
+    """Return the barcode of a copy that its source lists without one."""
+    return f"{record_id}#{copy_number}"

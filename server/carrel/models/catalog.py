@@ -34,11 +34,15 @@ class CatalogItem(Entity, table=True):
     original_title: str | None = None
     original_authors: list[str] = Field(sa_column=Column(ARRAY(Text), nullable=False))
     year: int | None = None
-    isbn: str | None = None
+    # The first is shown; all are searchable.
+    isbns: list[str] = Field(sa_column=Column(ARRAY(Text), nullable=False))
     call_number: str = ""
     subjects: list[str] = Field(sa_column=Column(ARRAY(Text), nullable=False))
     edition: str | None = None
     publisher: str | None = None
+    # Searchable but not shown: uniform and variant titles, original-script subjects.
+    other_titles: list[str] = Field(sa_column=Column(ARRAY(Text), nullable=False))
+    other_subjects: list[str] = Field(sa_column=Column(ARRAY(Text), nullable=False))
     search_vector: str = Field(sa_column=Column(TSVECTOR, nullable=False))
     # A deleted record keeps its row, because loans and holds refer to it.
     is_withdrawn: bool = False
