@@ -25,6 +25,7 @@ export function createSimulatedNotifier(clock: Clock, installationId: string): S
   const store = createStore<NotifierState>(() => ({ pending: [], delivered: [] }));
   const timers = new Map<string, Unsubscribe>();
   const tapListeners = new Set<(target: NoticeTarget) => void>();
+  let launchTarget: NoticeTarget | null = null;
 
   function removePending(id: string): void {
     timers.get(id)?.();
@@ -63,8 +64,13 @@ export function createSimulatedNotifier(clock: Clock, installationId: string): S
     registerToken: async () => installationId,
     subscribeToTaps(listener) {
       tapListeners.add(listener);
+      if (launchTarget) listener(launchTarget);
+      launchTarget = null;
       return () => tapListeners.delete(listener);
     },
-    tap: (notice) => tapListeners.forEach((listener) => listener(notice.target)),
+    tap({ target }) {
+      if (tapListeners.size === 0) launchTarget = target;
+      tapListeners.forEach((listener) => listener(target));
+    },
   };
 }
