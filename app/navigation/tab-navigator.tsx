@@ -16,6 +16,8 @@ import { fontFamilies } from '@/constants/typography';
 import { useTheme } from '@/hooks/use-theme';
 import type { TabParamList } from '@/lib/navigation';
 
+import { useSignOutCount } from './use-sign-out-count';
+
 const TAB_BAR_HEIGHT = 62;
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -27,6 +29,8 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
 export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // A new key discards a tab's state, so that the next member does not see the last search.
+  const memberKey = String(useSignOutCount());
 
   return (
     <Tab.Navigator
@@ -46,11 +50,13 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('Home', 'grid')} />
       <Tab.Screen
         name="Search"
+        navigationKey={memberKey}
         component={SearchScreen}
         options={createTabOptions('Search', 'search')}
       />
       <Tab.Screen
         name="MyLibrary"
+        navigationKey={memberKey}
         component={MyLibraryScreen}
         options={createTabOptions('My Library', 'library')}
       />

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
@@ -8,14 +8,15 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
 import { shadows } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { useHasNetwork } from '@/features/auth/hooks/use-has-network';
 import { useSignIn } from '@/features/auth/hooks/use-sign-in';
 import { getSignInErrorMessage } from '@/features/auth/sign-in-error';
 import { signInSchema } from '@/features/auth/sign-in-schema';
-import { useHasNetwork } from '@/features/auth/hooks/use-has-network';
 import { NEEDS_CONNECTION_MESSAGE } from '@/lib/api-error';
+
+import { CredentialField } from './credential-field';
 
 interface SignInFormProps {
   isSessionExpired: boolean;
@@ -29,14 +30,6 @@ export function SignInForm({ isSessionExpired, onSignedIn }: SignInFormProps): R
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { libraryId: '', password: '' },
-  });
-  const { field: libraryId, fieldState: libraryIdState } = useController({
-    control,
-    name: 'libraryId',
-  });
-  const { field: password, fieldState: passwordState } = useController({
-    control,
-    name: 'password',
   });
 
   const submitForm = handleSubmit((credentials) => {
@@ -52,30 +45,22 @@ export function SignInForm({ isSessionExpired, onSignedIn }: SignInFormProps): R
       {isSessionExpired && signIn.isIdle && (
         <Banner icon="time" title="Your session has ended. Sign in again" />
       )}
-      <TextField
-        ref={libraryId.ref}
+      <CredentialField
+        control={control}
+        name="libraryId"
         label="Library ID"
         icon="id-card-outline"
-        value={libraryId.value}
-        onChangeText={libraryId.onChange}
-        errorMessage={libraryIdState.error?.message}
-        autoCapitalize="none"
         autoComplete="username"
-        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
-      <TextField
-        ref={password.ref}
+      <CredentialField
+        control={control}
+        name="password"
         label="Password"
         icon="lock-closed-outline"
-        value={password.value}
-        onChangeText={password.onChange}
-        errorMessage={passwordState.error?.message}
-        autoCapitalize="none"
         autoComplete="current-password"
-        autoCorrect={false}
         secureTextEntry={!isPasswordVisible}
         returnKeyType="go"
         onSubmitEditing={() => void submitForm()}
