@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 
 import httpx
 
-from carrel.library_system.errors import translate_failures
+from carrel.library_system.errors import LibrarySystemUnavailableError, translate_failures
 from carrel.library_system.koha.api import ALL_ROWS, KohaApi, Query
 from carrel.library_system.koha.replies import BiblioKey, Hold, Item
 
@@ -64,7 +64,10 @@ class KohaCatalog:
             )
             if response.status_code == httpx.codes.INTERNAL_SERVER_ERROR:
                 raise UnreadableRecordError
-            return response.raise_for_status().content
+            # A proxy's HTML page would read as "all these records are deleted".
+            if b"<collection" not in response.raise_for_status().content:
+                raise LibrarySystemUnavailableError("GET /biblios did not answer with MARCXML")
+            return response.content
 
     async def list_changed_items(self, since: Query, after_id: int) -> list[Item]:
         return await self._list_items(

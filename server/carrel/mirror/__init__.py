@@ -1,0 +1,1 @@
+"""Mirrors the records and copies of Koha into the catalog tables."""
