@@ -67,6 +67,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("library_id", name=op.f("members_library_id_key")),
     )
     op.create_table(
+        "mirror_queue",
+        sa.Column("biblio_id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.PrimaryKeyConstraint("biblio_id", name=op.f("mirror_queue_pkey")),
+    )
+    op.create_table(
+        "mirror_state",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("changes_queued_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("full_pass_cursor", sa.Integer(), nullable=True),
+        sa.Column("full_pass_finished_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("last_run_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("last_success_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("last_error", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("mirror_state_pkey")),
+    )
+    op.create_table(
+        "mirror_unreadable_records",
+        sa.Column("biblio_id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.PrimaryKeyConstraint("biblio_id", name=op.f("mirror_unreadable_records_pkey")),
+    )
+    op.create_table(
         "rooms",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -82,6 +103,19 @@ def upgrade() -> None:
         "search_words",
         sa.Column("word", sa.Text(collation="C"), nullable=False),
         sa.PrimaryKeyConstraint("word", name=op.f("search_words_pkey")),
+    )
+    op.create_table(
+        "sent_notices",
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "holdReady", "dueSoon", "overdue", name="noticekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("source_id", sa.Integer(), nullable=False),
+        sa.Column("event_date", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint("kind", "source_id", "event_date", name=op.f("sent_notices_pkey")),
     )
     op.create_table(
         "account_syncs",
@@ -445,8 +479,12 @@ def downgrade() -> None:
     op.drop_table("copies")
     op.drop_table("beacons")
     op.drop_table("account_syncs")
+    op.drop_table("sent_notices")
     op.drop_table("search_words")
     op.drop_table("rooms")
+    op.drop_table("mirror_unreadable_records")
+    op.drop_table("mirror_state")
+    op.drop_table("mirror_queue")
     op.drop_table("members")
     op.drop_index(
         "catalog_items_search_vector_idx", table_name="catalog_items", postgresql_using="gin"
