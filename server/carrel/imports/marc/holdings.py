@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from pymarc import Field
 
-from carrel.catalog.records import CopyRecord
+from carrel.catalog.records import CopyRecord, format_generated_barcode
 from carrel.imports.marc.fields import FieldsByTag, get_control_value, join_subfields, list_fields
 from carrel.imports.text import clean_text
 from carrel.models.catalog import CopyStatus
@@ -62,14 +62,13 @@ def find_call_number(fields: FieldsByTag, copy_field: CopyField) -> str:
 
 
 def list_copies(fields: FieldsByTag, copy_field: CopyField, record_id: str) -> list[CopyRecord]:
-    """A copy without a barcode gets one from its position, such as `u233#2`."""
     copies = []
     for number, field in enumerate(list_fields(fields, copy_field.tag), start=1):
         barcode = clean_text(field.get(copy_field.barcode) or "")
         location = join_subfields(field, copy_field.location, ", ")
         status = get_koha_status(field) if copy_field is KOHA_COPY_FIELD else CopyStatus.AVAILABLE
         if status and (barcode or location):
-            barcode = barcode or f"{record_id}#{number}"
+            barcode = barcode or format_generated_barcode(record_id, number)
             copies.append(CopyRecord(record_id, barcode, location=location, status=status))
     return copies
 

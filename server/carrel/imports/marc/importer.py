@@ -1,0 +1,141 @@
+"""Imports a MARC file. Each batch is committed, so an interrupted import can simply be repeated."""
+
+from collections import Counter
+from collections.abc import Iterator
+from contextlib import closing
+from hashlib import sha256
+from itertools import islice
+
+from pymarc import Record
+
+from carrel.catalog.records import CatalogRecord, CopyRecord
+from carrel.catalog.text import fold_text
+from carrel.imports.catalog_batch import BATCH_SIZE, CatalogBatch, process_batches, write_batch
+from carrel.imports.errors import InvalidFileError, InvalidRecordError
+from carrel.imports.job import ImportJob
+from carrel.imports.key_store import KeyStore
+from carrel.imports.marc.fields import group_fields
+from carrel.imports.marc.holdings import (
+    detect_copy_field,
+    find_call_number,
+    find_record_id,
+    list_copies,
+)
+from carrel.imports.marc.mapping import map_fields
+from carrel.imports.marc.reader import read_marc21, read_marcxml
+from carrel.imports.source import FileFormat
+from carrel.imports.text import MAX_KEY_LENGTH
+
+# Leader/06: holdings, authority, classification and community information records.
+NON_BIBLIOGRAPHIC_TYPES = "uvxyzwq"
+# Leader/05.
+DELETED_STATUS = "d"
+
+SKIPPED_NOTE = "Holdings or authority records skipped"
+DELETED_NOTE = "Records marked as deleted, and so left out of the catalog"
+NO_COPIES_NOTE = "Records without copies (set the copy field if it is not 852 or 952)"
+
+
+async def import_marc(job: ImportJob) -> None:
+    job.result.position_label = "record"
+
+    async def write(batch: CatalogBatch) -> None:
+        await write_batch(job, batch)
+        await job.end_transaction()
+        await job.report_progress()
+
+    with closing(KeyStore()) as keys:
+        await process_batches(MarcBatchReader(job, keys).read_batches(), write)
+
+
+def hash_values(*values: object) -> str:
+    return sha256(repr(values).encode()).hexdigest()[:16]
+
+
+class MarcBatchReader:
+    """Turns a file into batches in which no record id or barcode of the file occurs twice."""
+
+    def __init__(self, job: ImportJob, keys: KeyStore) -> None:
+        self.job = job
+        self.keys = keys
+        self.position = 0
+        self.note_counts: Counter[str] = Counter()
+
+    def read_batches(self) -> Iterator[CatalogBatch]:
+        read = read_marcxml if self.job.source.format is FileFormat.MARCXML else read_marc21
+        entries = read(self.job.source.stream)
+        while True:
+            batch = CatalogBatch()
+            start_position = self.position
+            for entry in islice(entries, BATCH_SIZE):
+                self.position += 1
+                try:
+                    self.add_entry(batch, entry)
+                except InvalidRecordError as error:
+                    self.job.result.add_error(str(error), self.position)
+            if self.position == start_position:
+                break
+            yield batch
+
+        if self.position == 0:
+            raise InvalidFileError("The file has no MARC records")
+        for note, count in self.note_counts.items():
+            self.job.result.add_warning(f"{note}: {count:,}")
+
+    def add_entry(self, batch: CatalogBatch, entry: Record | InvalidRecordError) -> None:
+        if isinstance(entry, InvalidRecordError):
+            raise entry
+        if entry.leader[6] in NON_BIBLIOGRAPHIC_TYPES:
+            self.note_counts[SKIPPED_NOTE] += 1
+            return
+        fields = group_fields(entry)
+        record_id = find_record_id(fields)
+        if entry.leader[5] == DELETED_STATUS:
+            self.note_counts[DELETED_NOTE] += 1
+            batch.deleted_record_ids.append(record_id)
+            return
+        if len(record_id) > MAX_KEY_LENGTH:
+            raise InvalidRecordError(f"The record id is longer than {MAX_KEY_LENGTH} characters")
+
+        record = map_fields(fields, record_id)
+        copy_field = self.job.options.copy_field or detect_copy_field(fields)
+        record.call_number = find_call_number(fields, copy_field) or record.call_number
+        if self.assign_record_id(record):
+            batch.records.append(record)
+        copies = list_copies(fields, copy_field, record.record_id)
+        if not copies:
+            self.note_counts[NO_COPIES_NOTE] += 1
+        batch.copies += filter(self.claim_barcode, copies)
+
+    def assign_record_id(self, record: CatalogRecord) -> bool:
+        """Give `record` an id that no other title has. Return False if it repeats a record."""
+        if not record.record_id:
+            record.record_id = hash_values(
+                record.title, record.authors, record.year, record.isbns, record.edition
+            )
+        title = fold_text(record.title)
+        first_title = self.keys.add("record", record.record_id, title)
+        if first_title in (None, title):
+            return first_title is None
+
+        shared_id = record.record_id
+        record.record_id = f"{shared_id}~{hash_values(title)}"
+        self.job.result.add_warning(
+            f'"{record.title}" has the same id as an earlier title ({shared_id}), '
+            f"and is imported as {record.record_id}",
+            self.position,
+        )
+        return self.keys.add("record", record.record_id, title) is None
+
+    def claim_barcode(self, copy: CopyRecord) -> bool:
+        """Return whether `copy` is the file's first with its barcode."""
+        barcode = copy.barcode or ""
+        if len(barcode) > MAX_KEY_LENGTH:
+            message = f"A copy is skipped: its barcode is longer than {MAX_KEY_LENGTH} characters"
+            self.job.result.add_warning(message, self.position)
+            return False
+        first_record_id = self.keys.add("barcode", barcode, copy.record_id)
+        if first_record_id not in (None, copy.record_id):
+            message = f"A copy is skipped: barcode {barcode} belongs to record {first_record_id}"
+            self.job.result.add_warning(message, self.position)
+        return first_record_id is None
