@@ -1,6 +1,12 @@
 """The `carrel` command."""
 
+import asyncio
+import logging
+
 import typer
+
+from carrel.core.settings import load_settings
+from carrel.library_system.checks import check_library_system
 
 app = typer.Typer(
     help="Manage a Carrel installation.",
@@ -8,3 +14,15 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+
+
+@app.command("check-library-system")
+def report_library_system_checks() -> None:
+    """Check the connection to the library system, and name a missing permission or setting."""
+    # Each failure is printed below, so its log line would repeat it.
+    logging.getLogger("carrel.library_system").setLevel(logging.ERROR)
+    results = asyncio.run(check_library_system(load_settings()))
+    for result in results:
+        print(f"FAIL {result.name}: {result.failure}" if result.failure else f"ok   {result.name}")
+    if any(result.failure for result in results):
+        raise typer.Exit(1)

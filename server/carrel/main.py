@@ -7,6 +7,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from carrel.accounts.dependencies import DATA_AS_OF_HEADER
 from carrel.accounts.limiter import create_library_system_limiter
 from carrel.assignments.router import router as assignments_router
 from carrel.auth.router import router as auth_router
@@ -57,7 +58,7 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
         docs=None,
     )
     app.state.context = create_context(settings, clock)
-    app.state.library_system = create_library_system(settings)
+    app.state.library_system = create_library_system(settings, clock=clock)
     app.state.library_system_limiter = create_library_system_limiter(settings)
     for router in ROUTERS:
         app.include_router(router)
@@ -70,6 +71,6 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
             allow_origins=settings.cors_allowed_origins,
             allow_methods=["*"],
             allow_headers=["*"],
-            expose_headers=[SERVER_TIME_HEADER, STAMP_HEADER, "ETag", "X-Data-As-Of"],
+            expose_headers=[SERVER_TIME_HEADER, STAMP_HEADER, "ETag", DATA_AS_OF_HEADER],
         )
     return app

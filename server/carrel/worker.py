@@ -8,11 +8,17 @@ from carrel.core.task_queue import create_task_queue
 TASK_MODULES = [
     "carrel.assignments.tasks",
     "carrel.auth.tasks",
+    "carrel.circulation.tasks",
+    "carrel.mirror.tasks",
 ]
 TASK_INTERVALS = {
     "assignments.apply_deadlines": timedelta(seconds=30),
     "assignments.maintain_history": timedelta(hours=1),
     "auth.purge_sessions": timedelta(hours=6),
+    "circulation.expire_holds": timedelta(minutes=5),
+    "circulation.refresh_accounts": timedelta(minutes=5),
+    "circulation.send_notices": timedelta(minutes=1),
+    "mirror.sync_catalog": timedelta(minutes=5),
 }
 
 app = create_task_queue(load_settings())
