@@ -4,10 +4,10 @@ from dataclasses import dataclass
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import bindparam, or_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import col
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from carrel.assignments import rules
@@ -34,7 +34,8 @@ from carrel.rooms.hours import calculate_opening_state
 # One round trip reads all that the rules need: one row per open assignment of the seat or the
 # member, and at least one row. Statements are built once, which halves the cost of running them.
 BOOKING_STATE_QUERY = (
-    select(col(Member.status), BEACON_ID_QUERY.scalar_subquery(), Seat, Room, SeatAssignment)
+    select(Member.status, BEACON_ID_QUERY.scalar_subquery(), Seat, Room)
+    .add_columns(SeatAssignment)
     .select_from(Member)
     .outerjoin(Seat, col(Seat.id) == bindparam("seat_id"))
     .outerjoin(Room)
@@ -137,7 +138,12 @@ async def book_seat(
             "last_beacon_at": now,
             "reporting_device_id": proof and proof.device_id,
         }
-        if assignment := await session.scalar(INSERT_STATEMENT, values):
+        try:
+            assignment = await session.scalar(INSERT_STATEMENT, values)
+        except IntegrityError:
+            # Unique conflicts insert nothing, so this is the foreign key of a just-deleted seat.
+            raise SeatNotFoundError from None
+        if assignment:
             await announce_room_change(session, state.room.id)
             return AssignmentDetail(assignment, state.seat, state.room)
     raise SeatTakenError

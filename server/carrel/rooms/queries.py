@@ -5,8 +5,9 @@ from collections.abc import Sequence
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, func, select
-from sqlmodel import col
+import sqlalchemy
+from sqlalchemy import ColumnElement, func
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from carrel.models.assignment import AssignmentState, SeatAssignment, is_assignment_current
@@ -85,8 +86,9 @@ def build_seat_sort_key(seat: SeatResponse) -> tuple[bool, int, int, list[str]]:
 async def find_seats(
     session: AsyncSession, condition: ColumnElement[bool], now: datetime
 ) -> list[SeatResponse]:
+    # Columns load several times faster than ORM objects. SQLModel's select takes only four.
     query = (
-        select(
+        sqlalchemy.select(
             col(Seat.id),
             col(Seat.room_id),
             col(Seat.label),
@@ -129,7 +131,7 @@ async def list_seat_details(
     session: AsyncSession, seat_ids: Sequence[int], now: datetime, time_zone: ZoneInfo
 ) -> list[SeatDetailResponse]:
     """Return the seats that exist, in the order of `seat_ids`."""
-    rooms = {room.id: room for room in await session.scalars(select(Room))}
+    rooms = {room.id: room for room in await session.exec(select(Room))}
     details = []
     for seat in await find_seats(session, col(Seat.id).in_(seat_ids), now):
         room = rooms[seat.room_id]
