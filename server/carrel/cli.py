@@ -6,6 +6,7 @@ import logging
 import typer
 
 from carrel.core.settings import load_settings
+from carrel.imports.commands import app as import_app
 from carrel.library_system.checks import check_library_system
 
 app = typer.Typer(
@@ -14,6 +15,7 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+app.add_typer(import_app, name="import")
 
 
 @app.command("check-library-system")

@@ -13,6 +13,7 @@ import uvicorn
 from carrel.core.clock import SystemClock
 from carrel.core.context import create_context
 from dev.app import create_dev_app
+from dev.demo import activity
 from dev.demo.members import DEMO_LOGINS, DEMO_PASSWORD
 from dev.demo.seed import refresh_demo_data
 from dev.disposable_server import serve_until_stopped
@@ -59,6 +60,7 @@ def serve_api(
         asyncio.run(serve_until_stopped(database, port))
         return
     api = create_dev_app(build_dev_settings(database, port))
+    api.include_router(activity.router)
     # Every interface, so that a phone on the same network reaches it.
     uvicorn.run(api, host="0.0.0.0", port=port, access_log=False)
 
