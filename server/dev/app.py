@@ -15,5 +15,5 @@ def create_dev_app(settings: Settings) -> FastAPI:
     app.state.library_system_state = LibrarySystemState()
     app.mount(LIBRARY_SYSTEM_PATH, create_library_system_app(app.state.library_system_state))
     for router in (control.router, circulation.router, seats.router):
-        app.include_router(router, include_in_schema=False)
+        app.include_router(router, prefix="/dev", include_in_schema=False)
     return app

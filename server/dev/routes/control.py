@@ -2,7 +2,6 @@
 
 from datetime import datetime, timedelta
 
-from carrel.models.room import Beacon
 from fastapi import APIRouter, Request
 from pydantic import AwareDatetime
 from sqlmodel import col, select, update
@@ -11,13 +10,14 @@ from carrel.core.dependencies import ContextDep, SessionDep
 from carrel.core.enums import MemberStatus
 from carrel.core.schemas import ApiModel
 from carrel.models.member import Member
+from carrel.models.room import Beacon
 from dev.clock import AdjustableClock
 from dev.demo.members import DEMO_LOGINS, DEMO_PASSWORD
 from dev.demo.seed import seed_demo_data
 from dev.library_system import LibrarySystemState
 from dev.storage import delete_all_rows, delete_redis_keys
 
-router = APIRouter(prefix="/dev")
+router = APIRouter()
 
 
 class Login(ApiModel):
