@@ -90,12 +90,9 @@ export function createRegionMonitor(onState: (state: RegionState) => Promise<voi
   return {
     async start({ uuids, geofence }) {
       // On iOS, changing the geofence stops every monitored region, so the beacons come second.
-      // They are registered even if the geofence fails.
-      try {
-        await updateGeofence(geofence);
-      } finally {
-        await monitorBeacons(uuids);
-      }
+      // The geofence is only a fallback: a phone that lacks geofencing still monitors beacons.
+      await updateGeofence(geofence).catch(() => undefined);
+      await monitorBeacons(uuids);
     },
     async stop() {
       await unregisterTask(GEOFENCE_TASK_NAME);
