@@ -10,6 +10,7 @@ const lightColors = {
   border: '#e2e8f0',
   strongBorder: '#7c8ba1',
   dashedBorder: '#c5cfdc',
+  chartBar: '#b2e3da',
   text: '#0f172a',
   secondaryText: '#475569',
   primary: '#0f766e',
@@ -39,6 +40,7 @@ const darkColors: ThemeColors = {
   border: '#243049',
   strongBorder: '#64748b',
   dashedBorder: '#33415c',
+  chartBar: '#17536b',
   text: '#e5e7eb',
   secondaryText: '#a8b5c8',
   primary: '#22d3ee',
@@ -68,6 +70,7 @@ export const fixedColors = {
   black: '#000000',
   brand: '#0f766e',
   mint: '#6ee7b7',
+  amber: '#fcd34d',
   onGradient: '#ffffff',
   onGradientSecondary: '#e6fbf6',
   onGradientFill: 'rgba(255, 255, 255, 0.14)',
@@ -80,6 +83,7 @@ export const fixedColors = {
 
 export const gradients = {
   seat: ['#0f766e', '#134e4a'],
+  seatAlert: ['#b45309', '#7c2d12'],
   loans: ['#2563eb', '#1e40af'],
   holds: ['#7c3aed', '#5b21b6'],
   overdue: ['#dc2626', '#991b1b'],
