@@ -26,6 +26,7 @@ export function startQuerySync(runtime: AppRuntime, offlineCache: OfflineCache):
     }),
     services.lifecycle.subscribe((isForeground) => {
       if (isForeground) refetchStaleQueries(queryClient);
+      else void offlineCache.save();
     }),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

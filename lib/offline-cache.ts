@@ -97,7 +97,8 @@ export function startOfflineCache(options: OfflineCacheOptions): OfflineCache {
 
   const dispose = queryClient.getQueryCache().subscribe((event) => {
     const hasNewData = event.type === 'updated' && event.action.type === 'success';
-    if (hasNewData && event.query.meta?.persist) void save();
+    const { meta } = event.query;
+    if (hasNewData && meta?.persist && !meta.isPolled) void save();
   });
 
   return { ready, save, dispose };

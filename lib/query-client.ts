@@ -7,6 +7,8 @@ declare module '@tanstack/react-query' {
     queryMeta: {
       /** Saves the data for offline use. */
       persist?: boolean;
+      /** New data causes no write. It is saved with other data, or on leaving the foreground. */
+      isPolled?: boolean;
       /** Exempts the query from eviction when the offline cache is full. */
       isPinned?: boolean;
       /** The data is the same for every member, so sign-out keeps it. */

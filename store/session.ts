@@ -1,4 +1,5 @@
 import { createApiClient, unwrapResponse } from '@/lib/api-client';
+import { createClientError } from '@/lib/api-error';
 import type { LoginRequest } from '@/lib/api-types.generated';
 import type { HttpRequest, HttpTransport } from '@/lib/http-transport';
 import { createTokenManager, type TokenManager } from '@/lib/token-manager';
@@ -11,6 +12,8 @@ export interface Session {
   signIn: (credentials: LoginRequest) => Promise<void>;
   /** Takes effect on the phone at once. Resolves after the attempt to revoke the tokens. */
   signOut: () => Promise<void>;
+  /** For a WebSocket, which cannot go through `sendRequest`. Rejects for a guest. */
+  getAccessToken: () => Promise<string>;
   /** Sends a request with the member's token, and once more after a refresh if it gets a 401. */
   sendRequest: HttpTransport;
 }
@@ -57,6 +60,11 @@ export function createSession(services: SessionServices, transport: HttpTranspor
     store.setState({ member: response.member, isExpired: false });
   }
 
+  async function getAccessToken(): Promise<string> {
+    if (!tokenManager) throw createClientError('session_ended');
+    return tokenManager.getAccessToken();
+  }
+
   async function sendRequest(request: HttpRequest): Promise<Response> {
     const manager = tokenManager;
     if (!manager) return transport(request);
@@ -72,5 +80,11 @@ export function createSession(services: SessionServices, transport: HttpTranspor
     return response;
   }
 
-  return { store, signIn, signOut: () => endSession({ isExpired: false }), sendRequest };
+  return {
+    store,
+    signIn,
+    signOut: () => endSession({ isExpired: false }),
+    getAccessToken,
+    sendRequest,
+  };
 }

@@ -15,6 +15,7 @@ import { IsbnScannerScreen } from '@/app/screens/isbn-scanner-screen';
 import { ItemDetailScreen } from '@/app/screens/item-detail-screen';
 import { LibraryCardScreen } from '@/app/screens/library-card-screen';
 import { PermissionsScreen } from '@/app/screens/permissions-screen';
+import { RoomScreen } from '@/app/screens/room-screen';
 import { SignInScreen } from '@/app/screens/sign-in-screen';
 import { useTheme } from '@/hooks/use-theme';
 import type { RootStackParamList } from '@/lib/navigation';
@@ -50,6 +51,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Permissions" component={PermissionsScreen} />
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+        <Stack.Screen name="Room" component={RoomScreen} />
         <Stack.Group screenOptions={MODAL_OPTIONS}>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="LibraryCard" component={LibraryCardScreen} />

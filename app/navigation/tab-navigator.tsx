@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HomeScreen } from '@/app/screens/home-screen';
 import { MyLibraryScreen } from '@/app/screens/my-library-screen';
+import { RoomsScreen } from '@/app/screens/rooms-screen';
 import { SearchScreen } from '@/app/screens/search-screen';
 import { SettingsScreen } from '@/app/screens/settings-screen';
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -53,6 +54,11 @@ export function TabNavigator(): ReactElement {
         navigationKey={memberKey}
         component={SearchScreen}
         options={createTabOptions('Search', 'search')}
+      />
+      <Tab.Screen
+        name="Seats"
+        component={RoomsScreen}
+        options={createTabOptions('Seats', 'chair')}
       />
       <Tab.Screen
         name="MyLibrary"

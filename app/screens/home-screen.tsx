@@ -12,6 +12,7 @@ import { HomeHeader } from '@/features/home/components/home-header';
 import { HomeLinks } from '@/features/home/components/home-links';
 import { BluetoothPrompt } from '@/features/presence/components/bluetooth-prompt';
 import { PresenceBadge } from '@/features/presence/components/presence-badge';
+import { SeatSection } from '@/features/seats/components/seat-section';
 import { useAccountDataTime } from '@/hooks/use-account-data-time';
 import { useLoans } from '@/hooks/use-loans';
 import { useMember } from '@/hooks/use-member';
@@ -54,6 +55,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
           <OfflineBanner query={loans} dataAsOf={dataAsOf} />
           <SuspensionBanner />
           <BluetoothPrompt />
+          <SeatSection />
           <AccountCounts onOpenTab={openMyLibrary} />
         </>
       ) : (

@@ -62,6 +62,24 @@ it('does not write when a query that has not opted in is fetched', async () => {
   expect(storage.setItem).not.toHaveBeenCalled();
 });
 
+it('does not write when a polled query is fetched', async () => {
+  const storage = createStorage();
+
+  await loadQuery(await startCache(storage), 'seats', ['A-1'], { persist: true, isPolled: true });
+
+  expect(storage.setItem).not.toHaveBeenCalled();
+});
+
+it('includes a polled query in the next write', async () => {
+  const storage = createStorage();
+  const queryClient = await startCache(storage);
+  await loadQuery(queryClient, 'seats', ['A-1'], { persist: true, isPolled: true });
+
+  await loadQuery(queryClient, 'loans', []);
+
+  expect((await startCache(storage)).getQueryData(['seats'])).toEqual(['A-1']);
+});
+
 it('leaves a query that has not opted in out of later writes', async () => {
   const storage = createStorage();
   const queryClient = await startCache(storage);
