@@ -3,15 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/services/storage';
 
-export interface FavoriteSeat {
-  seatId: string;
-  roomId: string;
-}
-
 export interface FavoriteSeatsState {
   /** Newest first. */
-  favoritesByMemberId: Record<string, FavoriteSeat[]>;
-  toggleFavorite: (memberId: string, seat: FavoriteSeat) => void;
+  seatIdsByMemberId: Record<string, string[]>;
+  toggleFavorite: (memberId: string, seatId: string) => void;
 }
 
 export type FavoriteSeatsStore = StoreApi<FavoriteSeatsState>;
@@ -20,18 +15,14 @@ export function createFavoriteSeatsStore(storage: KeyValueStorage): FavoriteSeat
   return createStore<FavoriteSeatsState>()(
     persist(
       (set, get) => ({
-        favoritesByMemberId: {},
-        toggleFavorite(memberId, seat) {
-          const { favoritesByMemberId } = get();
-          const favorites = favoritesByMemberId[memberId] ?? [];
-          const others = favorites.filter(({ seatId }) => seatId !== seat.seatId);
-          const wasFavorite = others.length < favorites.length;
-          set({
-            favoritesByMemberId: {
-              ...favoritesByMemberId,
-              [memberId]: wasFavorite ? others : [seat, ...others],
-            },
-          });
+        seatIdsByMemberId: {},
+        toggleFavorite(memberId, seatId) {
+          const { seatIdsByMemberId } = get();
+          const seatIds = seatIdsByMemberId[memberId] ?? [];
+          const newSeatIds = seatIds.includes(seatId)
+            ? seatIds.filter((id) => id !== seatId)
+            : [seatId, ...seatIds];
+          set({ seatIdsByMemberId: { ...seatIdsByMemberId, [memberId]: newSeatIds } });
         },
       }),
       { name: 'favorite-seats', version: 1, storage: createJSONStorage(() => storage) },
