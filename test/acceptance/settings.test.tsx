@@ -1,0 +1,157 @@
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
+
+import { themeColors } from '@/constants/colors';
+import { setUpLibrary } from '@/test/support/library';
+import { interceptRequests } from '@/test/support/requests';
+import { bookFreeSeat } from '@/test/support/seat-booking';
+
+const library = setUpLibrary();
+
+async function openSettings(options = {}) {
+  const phone = await library.startPhone({ login: 'active', ...options });
+  await phone.press(/^Settings/);
+  return phone;
+}
+
+async function bookSeat() {
+  const api = await library.createApiClient('active');
+  return { api, assignment: await bookFreeSeat(api, library.beaconKey) };
+}
+
+async function signOut(phone, confirmLabel = 'Yes, sign out') {
+  await phone.press('Sign out');
+  await phone.press(confirmLabel);
+  await phone.screen.findByRole('button', { name: /^Sign in/ });
+  await library.waitForRequests();
+}
+
+describe('preferences', () => {
+  it.each([
+    ['Arrival notice', 'notifyArrival'],
+    ['Leave notice', 'notifyLeave'],
+    ['Due-date reminders', 'notifyDue'],
+  ])('keeps "%s" off across a restart', async (name, setting) => {
+    const phone = await openSettings();
+
+    await fireEvent(phone.screen.getByRole('switch', { name }), 'valueChange', false);
+    await phone.restart({ shouldRender: false });
+
+    expect(phone.runtime.settingsStore.getState()[setting]).toBe(false);
+  });
+
+  it('applies the dark appearance', async () => {
+    const phone = await openSettings();
+
+    await phone.press('Dark');
+
+    expect(phone.screen.getByText('Mina Park')).toHaveStyle({ color: themeColors.dark.text });
+  });
+
+  it('names a missing permission', async () => {
+    const phone = await openSettings({ permissions: { backgroundLocation: 'blocked' } });
+
+    expect(phone.screen.getByText('Location is not set to Always')).toBeOnTheScreen();
+  });
+});
+
+describe('sign-out', () => {
+  it('keeps the session when the member cancels', async () => {
+    const phone = await openSettings();
+
+    await phone.press('Sign out');
+    await phone.press('Stay signed in');
+
+    expect(await phone.screen.findByText('Mina Park')).toBeOnTheScreen();
+  });
+
+  it('warns that a seat is held', async () => {
+    const { assignment } = await bookSeat();
+    const phone = await openSettings();
+
+    await phone.press('Sign out');
+
+    expect(
+      await phone.screen.findByText(`You have seat ${assignment.seatLabel}`),
+    ).toBeOnTheScreen();
+  });
+
+  it('releases the seat when online', async () => {
+    const { api } = await bookSeat();
+    const phone = await openSettings();
+
+    await signOut(phone, 'Release seat and sign out');
+
+    expect((await api.GET('/me/assignment')).data).toBeNull();
+  });
+
+  it('says that the seat stays booked when offline', async () => {
+    await bookSeat();
+    const phone = await openSettings();
+    await act(() => phone.services.connectivity.setOnline(false));
+
+    await phone.press('Sign out');
+
+    expect(
+      await phone.screen.findByText(/stays booked in your name until 14:00/),
+    ).toBeOnTheScreen();
+  });
+
+  it('signs out and says so when the release fails', async () => {
+    await bookSeat();
+    const phone = await openSettings();
+    interceptRequests(phone, /\/release$/, () => new Response('', { status: 503 }));
+
+    await signOut(phone, 'Release seat and sign out');
+
+    expect(await phone.screen.findByText(/^Your seat couldn't be released/)).toBeOnTheScreen();
+  });
+
+  it("cancels the member's notices", async () => {
+    const phone = await openSettings();
+    await waitFor(() => expect(phone.services.notifier.getPending()).not.toEqual([]));
+
+    await signOut(phone);
+
+    await waitFor(() => expect(phone.services.notifier.getPending()).toEqual([]));
+  });
+
+  it("removes the member's data from the phone's storage", async () => {
+    const phone = await openSettings();
+    const { storage, cacheStorage } = phone.services;
+    const readStorage = () =>
+      [...storage.entries.values(), ...cacheStorage.entries.values()].join();
+    expect(readStorage()).toContain('Operating System Concepts');
+
+    await signOut(phone);
+
+    expect(readStorage()).not.toMatch(/Operating System Concepts|Clean Architecture|Mina|20270142/);
+  });
+
+  it("clears the member's last search", async () => {
+    const phone = await library.startPhone({ login: 'active' });
+    await phone.press('Search the catalog');
+    await phone.user.type(phone.screen.getByRole('searchbox'), 'knuth', { submitEditing: true });
+    await phone.press(/^Settings/);
+    await signOut(phone);
+
+    await phone.press(/^Search/);
+
+    expect(phone.screen.getByRole('searchbox')).toHaveDisplayValue('');
+  });
+
+  it('shows the next member nothing of the previous one, even offline', async () => {
+    const phone = await openSettings();
+    await signOut(phone);
+    // The connection drops right after sign-in, before the new member's own data arrives.
+    interceptRequests(phone, /^\/me/, () =>
+      Promise.reject(new TypeError('Network request failed')),
+    );
+    await act(() => phone.runtime.session.signIn(library.getCredentials('new')));
+    await act(() => phone.services.connectivity.setOnline(false));
+
+    await phone.press(/^Home/);
+
+    expect(await phone.screen.findByText("Couldn't load your loans and holds")).toBeOnTheScreen();
+    expect(phone.screen.queryByText(/Clean Architecture/)).toBeNull();
+  });
+});
