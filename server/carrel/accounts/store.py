@@ -31,11 +31,14 @@ async def store_loans(
 
     for record in records:
         loan = stored_loans.pop(record.external_id, None) or Loan(
-            member_id=member_id, external_id=record.external_id, item_title=UNKNOWN_TITLE
+            member_id=member_id,
+            external_id=record.external_id,
+            item_title=UNKNOWN_TITLE,
+            loaned_at=record.loaned_at,
+            due_date=record.due_date,
         )
         loan.copy_id, loan.item_id, title = copies.get(record.copy_external_id, (None, None, None))
         loan.item_title = title or record.title or loan.item_title
-        loan.loaned_at = record.loaned_at
         loan.due_date = record.due_date
         loan.renew_count = record.renew_count
         loan.renewed_at = record.renewed_at

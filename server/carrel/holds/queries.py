@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from carrel.core.enums import MemberStatus
 from carrel.holds.rules import HoldContext
 from carrel.holds.schemas import HoldResponse
-from carrel.models.catalog import Copy
+from carrel.models.catalog import Copy, CopyStatus
 from carrel.models.hold import Hold, HoldStatus, is_hold_active
 from carrel.models.loan import Loan, is_loan_open
 from carrel.models.member import Member
@@ -53,7 +53,8 @@ async def load_holds(session: AsyncSession, condition: ColumnElement[bool]) -> l
 async def load_hold_context(
     session: AsyncSession, item_id: int, member: Member | None
 ) -> HoldContext:
-    statuses = (await session.exec(select(Copy.status).where(Copy.item_id == item_id))).all()
+    status_rows = await session.exec(select(Copy.status).where(Copy.item_id == item_id))
+    statuses = {CopyStatus(status) for status in status_rows}
     if member is None:
         return HoldContext(copy_statuses=statuses)
     loans = await session.exec(

@@ -13,23 +13,27 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
-from carrel.holds.rules import allocate_copies
+from carrel.holds.rules import allocate_copies, set_hold_status
 from carrel.models.catalog import CatalogItem, Copy
-from carrel.models.hold import Hold, is_hold_active, is_hold_local, is_pickup_missed
+from carrel.models.hold import Hold, HoldStatus, is_hold_active, is_hold_local, is_pickup_missed
 from carrel.models.loan import Loan, is_loan_open
 from carrel.models.predicates import is_any_of
 
 RowT = TypeVar("RowT", Copy, Loan, Hold)
 
 
-async def lock_items(session: AsyncSession, item_ids: Collection[int | None]) -> None:
-    """Lock until the transaction ends, in id order so that two callers cannot deadlock."""
-    await session.exec(
-        select(CatalogItem.id)
+async def lock_items(session: AsyncSession, item_ids: Collection[int | None]) -> set[int]:
+    """Lock until the transaction ends, and return the ids of the withdrawn items.
+
+    Locks are taken in id order, so that two callers cannot deadlock.
+    """
+    rows = await session.exec(
+        select(CatalogItem.id, CatalogItem.is_withdrawn)
         .where(is_any_of(col(CatalogItem.id), item_ids))
         .order_by(col(CatalogItem.id))
         .with_for_update(key_share=True)
     )
+    return {item_id for item_id, is_withdrawn in rows if is_withdrawn}
 
 
 async def reconcile_items(
@@ -37,11 +41,12 @@ async def reconcile_items(
 ) -> None:
     """Fulfill, expire and ready the items' holds, and set each copy's status and due date.
 
-    None, the `item_id` of a loan or hold that is not in the catalog, matches no item.
+    Holds on a withdrawn item are cancelled. None, the `item_id` of a loan or hold that is not
+    in the catalog, matches no item.
     """
     if not item_ids:
         return
-    await lock_items(session, item_ids)
+    withdrawn_item_ids = await lock_items(session, item_ids)
     copies = await load_by_item(
         session,
         select(Copy)
@@ -57,17 +62,12 @@ async def reconcile_items(
         .where(is_any_of(col(Hold.item_id), item_ids), is_hold_active(), is_hold_local())
         .order_by(col(Hold.placed_at), col(Hold.id)),
     )
+    for withdrawn_item_id in withdrawn_item_ids:
+        for hold in holds.pop(withdrawn_item_id, []):
+            set_hold_status(hold, HoldStatus.CANCELLED)
     for item_id in set(item_ids):
         allocate_copies(copies[item_id], loans[item_id], holds[item_id], today)
     await session.flush()
-
-
-async def reconcile_items_with_holds(session: AsyncSession, today: date) -> None:
-    """Reconcile every item that has an active hold, after a bulk change to copies."""
-    item_ids = await session.exec(
-        select(Hold.item_id).where(is_hold_active(), is_hold_local()).distinct()
-    )
-    await reconcile_items(session, item_ids.all(), today)
 
 
 async def expire_holds(session: AsyncSession, today: date) -> None:

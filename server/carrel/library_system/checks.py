@@ -8,6 +8,7 @@ from urllib.parse import quote
 from uuid import uuid4
 
 import httpx
+from pydantic import ValidationError
 
 from carrel.core.settings import Settings
 from carrel.library_system.errors import LibrarySystemUnavailableError, translate_failures
@@ -18,6 +19,7 @@ from carrel.library_system.standalone import StandaloneLibrarySystem
 
 # Koha checks the permission first, so a request that names no record proves it.
 UNUSED_ID = 0
+PATRON_SAMPLE_SIZE = 50
 KOHA_LIST_PROBES = {
     "Read loans": "/checkouts",
     "Read holds": "/holds",
@@ -62,7 +64,7 @@ async def check_koha(api: KohaApi, settings: Settings) -> list[CheckResult]:
             "/auth/password/validation",
             {"identifier": uuid4().hex, "password": uuid4().hex},
         ),
-        "Read patrons": partial(api.list_rows, "/patrons", Patron, {}, params={"_per_page": 20}),
+        "Read patrons": partial(probe_patrons, api),
         **{name: partial(probe_list, api, path) for name, path in KOHA_LIST_PROBES.items()},
         "Place holds": partial(
             probe_refusal, api, "/holds", {"patron_id": UNUSED_ID, "pickup_library_id": ""}
@@ -84,6 +86,15 @@ async def run_check(name: str, probe: Callable[[], Awaitable[object]]) -> CheckR
 
 async def probe_list(api: KohaApi, path: str) -> None:
     raise_with_remedy(await api.send_request("GET", path, params={"_per_page": 1}))
+
+
+async def probe_patrons(api: KohaApi) -> None:
+    try:
+        await api.list_rows("/patrons", Patron, {}, params={"_per_page": PATRON_SAMPLE_SIZE})
+    except ValidationError:
+        raise LibrarySystemUnavailableError(
+            "Koha withholds patrons' fields. Grant view_borrower_infos_from_any_libraries"
+        ) from None
 
 
 async def probe_refusal(api: KohaApi, path: str, body: object) -> None:

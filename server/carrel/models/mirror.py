@@ -31,7 +31,7 @@ class QueuedRecord(SQLModel, table=True):
 
 
 class UnreadableRecord(SQLModel, table=True):
-    """A Koha record that could not be mirrored. Its next change or the next full pass retries it."""
+    """A Koha record that could not be mirrored. A change or the next full pass retries it."""
 
     __tablename__ = "mirror_unreadable_records"
 

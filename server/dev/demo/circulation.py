@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from itertools import cycle
 from random import Random
 
-from sqlmodel import col, select
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from carrel.core.settings import Settings
@@ -22,6 +22,7 @@ from dev.demo.members import (
     get_login_member,
 )
 
+IS_DEMO_RECORD = col(CatalogItem.record_id).startswith("demo-")
 FULLY_LENT_TITLE = "Purely Functional Data Structures"
 FIVE_HOLD_TITLES = [
     "We Do Not Part",
@@ -148,14 +149,24 @@ def add_background_activity(builder: CirculationBuilder, history_member_id: int)
         )
 
 
+async def clear_circulation(session: AsyncSession) -> None:
+    item_ids = select(CatalogItem.id).where(IS_DEMO_RECORD)
+    await session.exec(delete(Hold).where(col(Hold.item_id).in_(item_ids)))
+    await session.exec(delete(Loan).where(col(Loan.item_id).in_(item_ids)))
+    await session.exec(
+        update(Copy)
+        .where(col(Copy.item_id).in_(item_ids), col(Copy.status) != CopyStatus.AVAILABLE)
+        .values(status=CopyStatus.AVAILABLE, due_date=None)
+    )
+
+
 async def seed_circulation(session: AsyncSession, now: datetime, settings: Settings) -> None:
+    """Replace the loans and holds of the demo records. Imported records are left alone."""
     local_now = now.astimezone(settings.library_time_zone)
+    await clear_circulation(session)
     copies: dict[str, list[Copy]] = defaultdict(list)
     for title, copy in await session.exec(
-        select(CatalogItem.title, Copy)
-        .join(Copy)
-        .where(Copy.status == CopyStatus.AVAILABLE)
-        .order_by(col(Copy.id))
+        select(CatalogItem.title, Copy).join(Copy).where(IS_DEMO_RECORD).order_by(col(Copy.id))
     ):
         copies[title].append(copy)
 
