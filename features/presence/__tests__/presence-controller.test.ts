@@ -1,0 +1,161 @@
+import { RETRY_DELAY_MS } from '@/features/presence/report-sender';
+import { setUpLibrary } from '@/test/support/library';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/test/support/library-time';
+import type { Phone } from '@/test/support/phone';
+
+import { LEAVE_TITLE, startSeatedMember, WARNING_TITLE } from './seated-member';
+
+const library = setUpLibrary();
+
+function countReports({ services }: Phone) {
+  return services.fetch.mock.calls.filter(([request]) => request.url.endsWith('/presence')).length;
+}
+
+/** Answers every request with `status` until the returned function is called. */
+function failRequests({ services }: Phone, status: number) {
+  const sendRequest = services.fetch.getMockImplementation()!;
+  services.fetch.mockImplementation(async () => new Response(null, { status }));
+  return () => services.fetch.mockImplementation(sendRequest);
+}
+
+it('sends nothing without a seat', async () => {
+  const phone = await library.startPhone({ login: 'new', isInLibrary: true, shouldRender: false });
+
+  await phone.services.beaconScanner.setBeacon(null);
+  await library.advanceTime(HOUR_MS);
+
+  expect(countReports(phone)).toBe(0);
+});
+
+it('ignores a beacon with another UUID', async () => {
+  const phone = await library.startPhone({ login: 'new', shouldRender: false });
+
+  await phone.services.beaconScanner.setBeacon('00000000-0000-0000-0000-000000000000:1:1');
+
+  expect(phone.runtime.presenceStore.getState().inLibrary).toBe(false);
+});
+
+it('is outside on returning to the foreground with an old sighting', async () => {
+  const { services, runtime } = await library.startPhone({
+    isInLibrary: true,
+    shouldRender: false,
+  });
+  services.lifecycle.setForeground(false);
+  await library.advanceTime(2 * MINUTE_MS);
+  await services.beaconScanner.setBeacon(null);
+
+  services.lifecycle.setForeground(true);
+
+  expect(runtime.presenceStore.getState().inLibrary).toBe(false);
+});
+
+it('retries a failed report in the foreground', async () => {
+  const member = await startSeatedMember(library);
+  const restoreRequests = failRequests(member.phone, 503);
+  await member.setBluetoothOn(false);
+
+  restoreRequests();
+  await library.advanceTime(RETRY_DELAY_MS + SECOND_MS);
+  await member.advanceToMinute(10);
+
+  expect(await member.getState()).toBe('autoReleased');
+});
+
+it('retries a failed report at the periodic wake', async () => {
+  const member = await startSeatedMember(library);
+  await member.lockPhone();
+  const restoreRequests = failRequests(member.phone, 503);
+  await member.leaveLibrary();
+  await member.advanceToMinute(15);
+
+  restoreRequests();
+  await member.phone.services.periodicTask.run();
+  await member.advanceToMinute(17);
+
+  expect(await member.getState()).toBe('autoReleased');
+});
+
+it('drops a report for an assignment that the server does not know', async () => {
+  const member = await startSeatedMember(library);
+  failRequests(member.phone, 404);
+
+  await member.setBluetoothOn(false);
+  await member.advanceToMinute(1);
+
+  expect(countReports(member.phone)).toBe(1);
+});
+
+it('treats a revoked location permission as a signal loss, with the beacon in range', async () => {
+  const member = await startSeatedMember(library);
+
+  await member.runAction(() =>
+    member.phone.services.permissions.setStatuses({ backgroundLocation: 'blocked' }),
+  );
+  await member.advanceToMinute(10);
+
+  expect(await member.getState()).toBe('autoReleased');
+  expect(member.getNotices()).toEqual([
+    [0, 'Allow Bluetooth and location to keep your seat'],
+    [10, LEAVE_TITLE],
+  ]);
+});
+
+it('warns and releases with the leave notice switched off', async () => {
+  const member = await startSeatedMember(library);
+  member.phone.runtime.settingsStore.getState().updateSettings({ notifyLeave: false });
+  await member.lockPhone();
+
+  await member.leaveLibrary();
+  await member.advanceToMinute(10);
+
+  expect(await member.getState()).toBe('autoReleased');
+  expect(member.getNotices()).toEqual([[5, WARNING_TITLE]]);
+});
+
+it('keeps the whole break for a member who passes the entrance beacon on the way out', async () => {
+  const member = await startSeatedMember(library);
+  await member.stepOut();
+  await member.lockPhone();
+  await member.leaveLibrary();
+  await member.advanceToMinute(3);
+
+  await member.enterLibrary();
+  await member.leaveLibrary();
+  await member.advanceToMinute(59);
+
+  expect(await member.getState()).not.toBe('autoReleased');
+  expect(member.getNotices()).toEqual([[50, 'Your break ends at 11:00']]);
+});
+
+it('announces the end of the seat 30 min ahead', async () => {
+  const member = await startSeatedMember(library);
+  await member.lockPhone();
+
+  await member.advanceToMinute(240);
+
+  expect(member.getNotices()).toEqual([[210, `Seat ${member.assignment.seatLabel} ends at 14:00`]]);
+});
+
+it('gives no arrival notice to a member who returns to a held seat', async () => {
+  const member = await startSeatedMember(library, { shouldRestart: true });
+  member.phone.runtime.presenceStore.setState({ arrivedAt: null });
+  const { notifier } = member.phone.services;
+  notifier.schedule.mockClear();
+
+  await member.leaveLibrary();
+  await member.advanceToMinute(4);
+  await member.enterLibrary();
+
+  expect(notifier.schedule).not.toHaveBeenCalledWith(expect.objectContaining({ id: 'arrival' }));
+});
+
+it('drops the pending report and the seat notices at sign-out', async () => {
+  const member = await startSeatedMember(library);
+  await member.setOnline(false);
+  await member.setBluetoothOn(false);
+
+  await member.runAction(member.phone.runtime.session.signOut);
+
+  expect(member.phone.runtime.presenceStore.getState().pendingReport).toBeNull();
+  expect(member.phone.services.notifier.getPending()).toEqual([]);
+});
