@@ -26,6 +26,9 @@ from carrel.rooms.router import STAMP_HEADER
 from carrel.rooms.router import router as rooms_router
 from carrel.system.router import router as system_router
 
+# The app stops waiting after 10 s, so a slower statement only blocks a connection.
+STATEMENT_TIMEOUT_MS = 9000
+
 # Routes are matched in order, so the most frequent ones come first.
 ROUTERS = [
     rooms_router,
@@ -57,7 +60,7 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
         # The interactive pages load their scripts from a CDN.
         docs=None,
     )
-    app.state.context = create_context(settings, clock)
+    app.state.context = create_context(settings, clock, statement_timeout_ms=STATEMENT_TIMEOUT_MS)
     app.state.library_system = create_library_system(settings, clock=clock)
     app.state.library_system_limiter = create_library_system_limiter(settings)
     for router in ROUTERS:

@@ -1,6 +1,7 @@
 """Settings that work on a developer's machine unedited. The environment overrides them."""
 
 import os
+from tempfile import gettempdir
 from urllib.parse import urlsplit
 
 from tzlocal import get_localzone_name
@@ -29,6 +30,8 @@ def build_dev_environment(
         "LIBRARY_TIME_ZONE": get_localzone_name(),
         "LIBRARY_SYSTEM_URL": f"http://127.0.0.1:{port}{LIBRARY_SYSTEM_PATH}",
         "E_LEARNING_URL": "https://example.org/e-learning",
+        "ADMIN_COOKIE_SECURE": "false",
+        "UPLOAD_DIRECTORY": f"{gettempdir()}/{database_name}-uploads",
         "CORS_ALLOWED_ORIGINS": "http://localhost:8081,http://127.0.0.1:8081",
     }
     return {

@@ -25,9 +25,13 @@ class AppContext:
         await self.engine.dispose()
 
 
-def create_context(settings: Settings, clock: Clock, *, pooled: bool = True) -> AppContext:
+def create_context(
+    settings: Settings, clock: Clock, *, pooled: bool = True, statement_timeout_ms: int = 0
+) -> AppContext:
     """Build the context. Connections open on first use."""
-    engine = create_database_engine(settings, pooled=pooled)
+    engine = create_database_engine(
+        settings, pooled=pooled, statement_timeout_ms=statement_timeout_ms
+    )
     return AppContext(
         settings, clock, engine, create_session_factory(engine), RateLimiter(settings)
     )

@@ -1,5 +1,6 @@
 """Settings, read from environment variables."""
 
+from pathlib import Path
 from typing import Annotated, Literal, Self, TypeVar
 from zoneinfo import ZoneInfo
 
@@ -28,6 +29,11 @@ class Settings(DatabaseSettings):
     library_time_zone: ZoneInfo
     e_learning_url: HttpUrl | None = None
     assignment_retention_days: int = Field(default=90, ge=1)
+
+    # Read by both the API and the worker.
+    upload_directory: Path = Path.home() / ".local/state/carrel/uploads"
+    max_upload_megabytes: int = Field(default=500, ge=1)
+    admin_cookie_secure: bool = True
 
     geofence_latitude: float | None = Field(default=None, ge=-90, le=90)
     geofence_longitude: float | None = Field(default=None, ge=-180, le=180)
