@@ -100,6 +100,8 @@ export const coverGradients = [
   ['#4d7c0f', '#365314'],
   ['#a21caf', '#701a75'],
   ['#0369a1', '#0c4a6e'],
+  ['#c2410c', '#9a3412'],
+  ['#15803d', '#14532d'],
 ] as const satisfies readonly GradientColors[];
 
 /** Values for the `boxShadow` style. */

@@ -1,5 +1,11 @@
 import { coverGradients, type GradientColors } from '@/constants/colors';
 
+const TARGET_LINE_COUNT = 3;
+const MIN_CHARACTERS_PER_LINE = 7;
+const MAX_CHARACTERS_PER_LINE = 14;
+const TEXT_WIDTH_FRACTION = 0.82;
+const GLYPH_WIDTH_EM = 0.62;
+
 /** The same `itemId` always gives the same colors, and consecutive ids give different ones. */
 export function getCoverGradient(itemId: string): GradientColors {
   const hash = [...itemId].reduce(
@@ -7,4 +13,15 @@ export function getCoverGradient(itemId: string): GradientColors {
     0,
   );
   return coverGradients[hash % coverGradients.length] ?? coverGradients[0];
+}
+
+/** The largest size at which the longest word of `title` fits one line and the whole fits the cover. */
+export function calculateCoverFontSize(title: string, coverWidth: number): number {
+  const longestWordLength = Math.max(...title.split(' ').map((word) => word.length));
+  const charactersPerLine = Math.max(longestWordLength, title.length / TARGET_LINE_COUNT);
+  const clampedCount = Math.min(
+    Math.max(charactersPerLine, MIN_CHARACTERS_PER_LINE),
+    MAX_CHARACTERS_PER_LINE,
+  );
+  return Math.floor((coverWidth * TEXT_WIDTH_FRACTION) / (clampedCount * GLYPH_WIDTH_EM));
 }

@@ -35,7 +35,7 @@ export function ItemDetailScreen({
   );
 
   function renderContent(): ReactElement {
-    if (item.data) return <ItemContent item={item.data} />;
+    if (item.data) return <ItemContent item={item.data} notice={<OfflineBanner query={item} />} />;
     if (item.error) return <QueryErrorState title="Couldn't load this book" query={item} />;
     return <ItemSkeleton />;
   }
@@ -44,6 +44,7 @@ export function ItemDetailScreen({
     <ScrollScreen
       washColor={washColor}
       pullToRefresh={pullToRefresh}
+      isHeaderFloating={item.data !== undefined || !item.error}
       header={
         <StackHeader
           onBack={navigation.goBack}
@@ -52,7 +53,6 @@ export function ItemDetailScreen({
       }
       footer={item.data && <HoldAction itemId={itemId} query={holdState} />}
     >
-      <OfflineBanner query={item} />
       {renderContent()}
     </ScrollScreen>
   );

@@ -73,6 +73,6 @@ export function StackHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  titles: { flex: 1, gap: spacing.xxs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12, pointerEvents: 'box-none' },
+  titles: { flex: 1, gap: spacing.xxs, pointerEvents: 'none' },
 });

@@ -12,23 +12,41 @@ export type ScreenProps = {
   children: ReactNode;
   /** Fixed above the content, inside the gutter. */
   header?: ReactNode;
+  /** The content starts at the top and scrolls under the header. */
+  isHeaderFloating?: boolean;
   /** Fixed below the content, inside the gutter and above the home indicator. */
   footer?: ReactNode;
   washColor?: string;
 };
 
 /** The background and safe areas of a screen. `children` fill the rest, without a gutter. */
-export function Screen({ children, header, footer, washColor }: ScreenProps): ReactElement {
+export function Screen({
+  children,
+  header,
+  isHeaderFloating,
+  footer,
+  washColor,
+}: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       <LinearGradient colors={[washColor ?? colors.wash, colors.background]} style={styles.wash} />
-      {header ? <View style={styles.header}>{header}</View> : null}
+      {header ? (
+        <View
+          style={[styles.header, isHeaderFloating && [styles.floatingHeader, { top: insets.top }]]}
+        >
+          {header}
+        </View>
+      ) : null}
       <View style={styles.fill}>{children}</View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+          <LinearGradient
+            colors={[`${colors.background}00`, colors.background]}
+            style={styles.footerFade}
+          />
           {footer}
         </View>
       ) : null}
@@ -40,5 +58,14 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   wash: { position: 'absolute', top: 0, left: 0, right: 0, height: WASH_HEIGHT },
   header: { gap: 12, paddingHorizontal: SCREEN_GUTTER, paddingVertical: spacing.sm },
+  floatingHeader: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  footerFade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    left: 0,
+    right: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
   footer: { gap: spacing.sm, paddingHorizontal: SCREEN_GUTTER, paddingTop: spacing.sm },
 });

@@ -4,21 +4,32 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { fixedColors, shadows } from '@/constants/colors';
 import { fontFamilies } from '@/constants/typography';
-import { getCoverGradient } from '@/utils/covers';
+import { calculateCoverFontSize, getCoverGradient } from '@/utils/covers';
 import { getTitleInitials, splitTitle } from '@/utils/titles';
 
 export const COVER_SIZES = {
-  small: { width: 54, height: 78, fontSize: 20, lineCount: 1 },
-  medium: { width: 96, height: 138, fontSize: 11, lineCount: 5 },
-  large: { width: 136, height: 196, fontSize: 15, lineCount: 5 },
+  small: { width: 54, height: 78 },
+  medium: { width: 96, height: 138 },
+  large: { width: 136, height: 196 },
 } as const;
 
-type BookCoverProps = { itemId: string; title: string; size?: keyof typeof COVER_SIZES };
+const INITIALS_FONT_SIZE = 20;
+const MAX_TITLE_LINE_COUNT = 5;
+
+type BookCoverProps = {
+  itemId: string;
+  title: string;
+  author?: string;
+  size?: keyof typeof COVER_SIZES;
+};
 
 /** A decorative cover drawn from the title. The small size shows only initials. */
-export function BookCover({ itemId, title, size = 'small' }: BookCoverProps): ReactElement {
-  const { width, height, fontSize, lineCount } = COVER_SIZES[size];
+export function BookCover({ itemId, title, author, size = 'small' }: BookCoverProps): ReactElement {
+  const { width, height } = COVER_SIZES[size];
   const spineWidth = Math.round(width * 0.07);
+  const isSmall = size === 'small';
+  const text = isSmall ? getTitleInitials(title) : splitTitle(title).mainTitle;
+  const fontSize = isSmall ? INITIALS_FONT_SIZE : calculateCoverFontSize(text, width);
 
   return (
     <View
@@ -39,12 +50,22 @@ export function BookCover({ itemId, title, size = 'small' }: BookCoverProps): Re
         <View style={styles.rule} />
         <Text
           allowFontScaling={false}
-          numberOfLines={lineCount}
-          style={[styles.title, { fontSize, lineHeight: Math.round(fontSize * 1.35) }]}
+          numberOfLines={isSmall ? 1 : MAX_TITLE_LINE_COUNT}
+          style={[styles.title, { fontSize, lineHeight: Math.round(fontSize * 1.3) }]}
         >
-          {size === 'small' ? getTitleInitials(title) : splitTitle(title).mainTitle}
+          {text}
         </Text>
-        <View style={styles.rule} />
+        {author ? (
+          <Text
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[styles.author, { fontSize: Math.round(width * 0.07) }]}
+          >
+            {author}
+          </Text>
+        ) : (
+          <View style={styles.rule} />
+        )}
       </LinearGradient>
     </View>
   );
@@ -66,6 +87,7 @@ const styles = StyleSheet.create({
     backgroundColor: fixedColors.coverSpine,
   },
   rule: { width: '62%', height: 1, backgroundColor: fixedColors.onGradientRule },
+  author: { maxWidth: '88%', color: fixedColors.onGradient, fontFamily: fontFamilies.bold },
   title: {
     maxWidth: '92%',
     color: fixedColors.onGradient,

@@ -76,7 +76,7 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       config={toastConfig}
-      topOffset={insets.top + spacing.sm}
+      topOffset={insets.top + spacing.xxs}
       animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : durationsMs.transition }}
       onShow={(params) => {
         visibleToastRef.current = params;

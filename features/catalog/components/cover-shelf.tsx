@@ -31,7 +31,7 @@ export function CoverShelf({ items }: { items: ItemSummary[] }): ReactElement {
           onPress={() => navigation.navigate('ItemDetail', { itemId: id })}
           style={styles.book}
         >
-          <BookCover itemId={id} title={originalTitle ?? title} size="medium" />
+          <BookCover itemId={id} title={originalTitle ?? title} author={authors[0]} size="medium" />
           <Text variant="small" numberOfLines={2}>
             {splitTitle(title).mainTitle}
           </Text>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
@@ -7,7 +7,7 @@ import { COVER_SIZES } from '@/components/ui/book-cover';
 import { Chip } from '@/components/ui/chip';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
-import { radii } from '@/constants/layout';
+import { radii, spacing } from '@/constants/layout';
 import { COPY_BADGES, describeCopy } from '@/features/catalog/catalog-text';
 import { useOpenSearch } from '@/features/catalog/hooks/use-open-search';
 import { useToday } from '@/hooks/use-today';
@@ -18,7 +18,7 @@ import { ExpandableSection } from './expandable-section';
 import { ItemFacts } from './item-facts';
 import { ItemHero } from './item-hero';
 
-const COLLAPSED_COPY_COUNT = 4;
+const COLLAPSED_COPY_COUNT = 3;
 
 function CopyList({ item }: { item: ItemDetail }): ReactElement {
   const today = useToday();
@@ -56,12 +56,19 @@ function CopyList({ item }: { item: ItemDetail }): ReactElement {
   );
 }
 
-export function ItemContent({ item }: { item: ItemDetail }): ReactElement {
+type ItemContentProps = {
+  item: ItemDetail;
+  /** Shown between the title and the facts. */
+  notice: ReactNode;
+};
+
+export function ItemContent({ item, notice }: ItemContentProps): ReactElement {
   const openSearch = useOpenSearch();
 
   return (
     <>
       <ItemHero item={item} />
+      {notice}
       <ItemFacts facts={{ Year: item.year, 'Call number': item.callNumber, ISBN: item.isbn }} />
       <CopyList item={item} />
       <ChipSection title="Subjects">
@@ -78,7 +85,7 @@ export function ItemSkeleton(): ReactElement {
   const { width, height } = COVER_SIZES.large;
 
   return (
-    <SkeletonGroup label="Loading this book">
+    <SkeletonGroup label="Loading this book" style={styles.skeleton}>
       <Skeleton width={width} height={height} radius={radii.badge} style={styles.centered} />
       <Skeleton width="70%" height={24} style={styles.centered} />
       <Skeleton width="35%" height={16} style={styles.centered} />
@@ -90,5 +97,6 @@ export function ItemSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  skeleton: { paddingTop: spacing.xl },
   centered: { alignSelf: 'center' },
 });

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { BookCover } from '@/components/ui/book-cover';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/layout';
+import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
 import { useOpenSearch } from '@/features/catalog/hooks/use-open-search';
 import type { ItemDetail } from '@/lib/api-types.generated';
 import { splitTitle } from '@/utils/titles';
 
-const COLLAPSED_AUTHOR_COUNT = 3;
+const COLLAPSED_AUTHOR_COUNT = 2;
 
 export function ItemHero({ item }: { item: ItemDetail }): ReactElement {
   const openSearch = useOpenSearch();
@@ -20,7 +20,12 @@ export function ItemHero({ item }: { item: ItemDetail }): ReactElement {
 
   return (
     <View style={styles.hero}>
-      <BookCover itemId={item.id} title={item.originalTitle ?? item.title} size="large" />
+      <BookCover
+        itemId={item.id}
+        title={item.originalTitle ?? item.title}
+        author={item.originalAuthors[0] ?? item.authors[0]}
+        size="large"
+      />
       <View style={styles.titles}>
         <Text role="heading" variant="heading" isCentered selectable>
           {mainTitle}
@@ -50,7 +55,8 @@ export function ItemHero({ item }: { item: ItemDetail }): ReactElement {
         ))}
         {authors.length > visibleAuthors.length && (
           <Button
-            label={`and ${authors.length - visibleAuthors.length} more`}
+            label={`+${authors.length - visibleAuthors.length}`}
+            aria-label={`Show all ${authors.length} authors`}
             variant="plain"
             size="small"
             style={styles.author}
@@ -63,7 +69,7 @@ export function ItemHero({ item }: { item: ItemDetail }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', marginBottom: -spacing.xs },
+  hero: { alignItems: 'center', paddingTop: spacing.xl, marginBottom: -spacing.xs },
   titles: { alignSelf: 'stretch', gap: 4, marginTop: spacing.lg },
   authors: {
     alignSelf: 'stretch',
@@ -72,5 +78,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
   },
-  author: { maxWidth: '100%', paddingHorizontal: 8 },
+  author: { minWidth: MIN_TOUCH_TARGET, maxWidth: '100%', paddingHorizontal: 8 },
 });
