@@ -118,6 +118,46 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("kind", "source_id", "event_date", name=op.f("sent_notices_pkey")),
     )
     op.create_table(
+        "staff_accounts",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("username", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("password_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("staff_accounts_pkey")),
+        sa.UniqueConstraint("username", name=op.f("staff_accounts_username_key")),
+    )
+    op.create_table(
+        "uploads",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("username", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("kind", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("file_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("storage_key", sa.Uuid(), nullable=True),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "result", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "running",
+                "finished",
+                "failed",
+                name="uploadstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("queued_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("progress", sa.Float(), nullable=False),
+        sa.Column("failure", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("uploads_pkey")),
+    )
+    op.create_table(
         "account_syncs",
         sa.Column("member_id", sa.Integer(), nullable=False),
         sa.Column(
@@ -240,6 +280,44 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("seats_pkey")),
         sa.UniqueConstraint("room_id", "label", name=op.f("seats_room_id_label_key")),
+    )
+    op.create_table(
+        "staff_actions",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("username", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("description", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("member_id", sa.Integer(), nullable=True),
+        sa.Column("note", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("staff_actions_member_id_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("staff_actions_pkey")),
+    )
+    op.create_index(
+        op.f("staff_actions_created_at_idx"), "staff_actions", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("staff_actions_member_id_idx"), "staff_actions", ["member_id"], unique=False
+    )
+    op.create_table(
+        "staff_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["staff_accounts.id"],
+            name=op.f("staff_sessions_account_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("staff_sessions_pkey")),
+    )
+    op.create_index(
+        op.f("staff_sessions_account_id_idx"), "staff_sessions", ["account_id"], unique=False
     )
     op.create_table(
         "holds",
@@ -471,6 +549,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("status IN ('waiting', 'ready') AND external_id IS NULL"),
     )
     op.drop_table("holds")
+    op.drop_index(op.f("staff_sessions_account_id_idx"), table_name="staff_sessions")
+    op.drop_table("staff_sessions")
+    op.drop_index(op.f("staff_actions_member_id_idx"), table_name="staff_actions")
+    op.drop_index(op.f("staff_actions_created_at_idx"), table_name="staff_actions")
+    op.drop_table("staff_actions")
     op.drop_table("seats")
     op.drop_index(op.f("member_sessions_member_id_idx"), table_name="member_sessions")
     op.drop_table("member_sessions")
@@ -479,6 +562,8 @@ def downgrade() -> None:
     op.drop_table("copies")
     op.drop_table("beacons")
     op.drop_table("account_syncs")
+    op.drop_table("uploads")
+    op.drop_table("staff_accounts")
     op.drop_table("sent_notices")
     op.drop_table("search_words")
     op.drop_table("rooms")
