@@ -49,8 +49,8 @@ export const PERMISSION_PAGES: Record<SeatPermission, PermissionPage> = {
       'Your phone shows beacons only to apps with location access. Keep Precise on when it asks.',
     reassurance: {
       icon: 'lock-closed',
-      title: 'Your position stays on your phone',
-      subtitle: "The library learns only that you're in or out.",
+      title: 'Your position stays private',
+      subtitle: 'Only library beacons are reported.',
     },
     refusal: {
       title: "Precise location isn't allowed",
@@ -62,7 +62,7 @@ export const PERMISSION_PAGES: Record<SeatPermission, PermissionPage> = {
     icon: 'walk',
     label: 'Location at all times',
     purpose: 'Notices when you leave',
-    title: 'Keep your seat with your phone away',
+    title: 'Works from your pocket',
     explanation:
       'Carrel uses location to notice when you arrive and leave, even when the app is closed. Choose "Always" or "All the time".',
     reassurance: {

@@ -5,7 +5,7 @@ import { defineScene } from '@/test/support/browser/scene';
 const PAGES = [
   ['bluetooth', 'Let your phone find the library'],
   ['location', 'Beacons count as location'],
-  ['background-location', 'Keep your seat with your phone away'],
+  ['background-location', 'Works from your pocket'],
   ['notifications', 'Hear before you lose your seat'],
   ['exact-alarms', 'Get your warnings on time'],
 ] as const;
@@ -61,7 +61,7 @@ defineScene(
     await phone.waitForText('Ask again');
     await phone.capture('permissions/location-denied');
     await phone.press('Not now');
-    await phone.waitForText('Seats are view only');
+    await phone.waitForText('Seats are view-only');
   },
 );
 

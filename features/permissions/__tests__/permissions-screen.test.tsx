@@ -19,7 +19,7 @@ it('explains each permission before the system asks for it', async () => {
   const pages = [
     ['Step 1 of 3', 'Let your phone find the library'],
     ['Step 2 of 3', 'Beacons count as location'],
-    ['Step 2 of 3', 'Keep your seat with your phone away'],
+    ['Step 2 of 3', 'Works from your pocket'],
     ['Step 3 of 3', 'Hear before you lose your seat'],
     ['Step 3 of 3', 'Get your warnings on time'],
   ] as const;
@@ -74,7 +74,7 @@ it('skips both location pages at "Not now"', async () => {
 
   await phone.press('Not now');
 
-  expect(await phone.screen.findByText('Seats are view only')).toBeOnTheScreen();
+  expect(await phone.screen.findByText('Seats are view-only')).toBeOnTheScreen();
 });
 
 it('asks again after a refusal that the system lets it repeat', async () => {

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import Animated, {
   cancelAnimation,
   useAnimatedStyle,
@@ -20,21 +20,21 @@ const RINGS = [
 ];
 const CENTER_SIZE_RATIO = 0.38;
 const PULSE_DURATION_MS = 1_800;
-const MIN_SIZE = 104;
+const MIN_SIZE = 72;
 const MAX_SIZE = 280;
 
 interface SignalRingsProps {
   icon: IconName;
   tone: Tone;
-  /** The height that the rest of the screen needs. The rings shrink to leave it free. */
+  /** The height that the rest of the screen needs. The rings shrink, or are left out, to free it. */
   reservedHeight: number;
 }
 
 /** Decorative: an icon at the center of pulsing rings. */
-export function SignalRings({ icon, tone, reservedHeight }: SignalRingsProps): ReactElement {
+export function SignalRings({ icon, tone, reservedHeight }: SignalRingsProps): ReactElement | null {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
-  const size = Math.min(MAX_SIZE, Math.max(MIN_SIZE, height - reservedHeight));
+  const size = Math.min(MAX_SIZE, height - reservedHeight);
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -43,7 +43,9 @@ export function SignalRings({ icon, tone, reservedHeight }: SignalRingsProps): R
     return () => cancelAnimation(scale);
   }, [scale]);
 
-  const getCircleStyle = (sizeRatio: number): object => [
+  if (size < MIN_SIZE) return null;
+
+  const getCircleStyle = (sizeRatio: number): ViewStyle[] => [
     styles.circle,
     { width: size * sizeRatio, height: size * sizeRatio, backgroundColor: colors[tone] },
   ];
