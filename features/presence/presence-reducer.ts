@@ -94,7 +94,8 @@ export function reducePresence(
     case 'bluetoothChange':
       return { ...(event.isOn ? state : loseSignal(state, now)), isBluetoothOff: !event.isOn };
     case 'permissionLoss':
-      return loseSignal(state, now);
+      // The scanner stops, so the Bluetooth state is no longer known.
+      return { ...loseSignal(state, now), isBluetoothOff: false };
     case 'tick':
       return expireSighting(state, now);
     case 'assignmentChange':
