@@ -1,13 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import { RefreshControl } from '@/components/ui/refresh-control';
 import { SCREEN_GUTTER, spacing } from '@/constants/layout';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
-import { useTheme } from '@/hooks/use-theme';
 import { getErrorMessage } from '@/lib/api-error';
 
 type PagedListProps<Item> = {
@@ -18,6 +18,8 @@ type PagedListProps<Item> = {
   fallback: ReactElement;
   /** Shown below the last page. */
   endNote?: ReactNode;
+  /** Each new value scrolls the list to its top. */
+  scrollResetKey?: string;
   testID: string;
 };
 
@@ -28,10 +30,15 @@ export function PagedList<Item extends { id: string }>({
   header,
   fallback,
   endNote,
+  scrollResetKey,
   testID,
 }: PagedListProps<Item>): ReactElement {
-  const { colors } = useTheme();
   const { isRefreshing, refresh } = usePullToRefresh(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [scrollResetKey]);
 
   // A row added on the server between two requests shifts another row into both pages.
   const items = useMemo(() => {
@@ -57,11 +64,20 @@ export function PagedList<Item extends { id: string }>({
         />
       );
     }
-    return <ActivityIndicator aria-label="Loading more" color={colors.primary} />;
+    return (
+      <Button
+        label="Load more"
+        variant="plain"
+        size="small"
+        isPending={query.isFetchingNextPage}
+        onPress={loadNextPage}
+      />
+    );
   }
 
   return (
     <FlashList
+      ref={listRef}
       testID={testID}
       data={items}
       keyExtractor={(item) => item.id}

@@ -49,8 +49,7 @@ function ResultList({ criteria, onChange, search, isSubstitute }: ResultListProp
 
   return (
     <PagedList
-      // The key changes once new results arrive, which returns the list to its top.
-      key={firstPage?.items[0]?.id}
+      scrollResetKey={JSON.stringify(criteria)}
       testID="search-results"
       query={search}
       renderItem={(item) => (
