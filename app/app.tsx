@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 
 import { ToastHost } from '@/components/ui/toast-host';
 import { useMemberSync } from '@/features/auth/hooks/use-member-sync';
-import { useConfig } from '@/hooks/use-config';
 import { useTheme } from '@/hooks/use-theme';
 import { RuntimeProvider, type AppRuntime } from '@/providers/runtime-provider';
 import { ThemeProvider } from '@/providers/theme-provider';
@@ -20,8 +19,6 @@ function AppContent(): ReactElement {
   const { scheme } = useTheme();
   useErrorToasts();
   useMemberSync();
-  // A permanent observer, so that the time zone is refetched on whichever screen the app opens.
-  useConfig();
 
   return (
     <>

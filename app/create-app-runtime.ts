@@ -55,11 +55,12 @@ export function createAppRuntime(services: DeviceServices): AppRuntime {
     },
   };
 
+  // This starts before the controllers, so that they see an empty cache at sign-out.
+  const stopQuerySync = startQuerySync(runtime, offlineCache);
   const notices = startNoticeController(runtime);
-  // startQuerySync comes before the controllers, so that they see an empty cache at sign-out.
   const stopFunctions: Unsubscribe[] = [
     offlineCache.dispose,
-    startQuerySync(runtime, offlineCache),
+    stopQuerySync,
     startConnectivityMonitor(runtime),
     startPresenceController(runtime, notices.syncNotices),
     notices.stop,

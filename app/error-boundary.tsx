@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
 import type { AppRuntime } from '@/providers/runtime-provider';
+import { selectIsOnline } from '@/store/connectivity-store';
 
 import { CrashScreen } from './screens/crash-screen';
 
@@ -26,6 +27,11 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   }
 
   restartScreens = (): void => {
+    const { queryClient, connectivityStore } = this.props.runtime;
+    // A screen that throws on cached data never mounts, so it would never refetch that data.
+    if (selectIsOnline(connectivityStore.getState())) {
+      queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+    }
     this.setState({ hasError: false });
   };
 

@@ -1,4 +1,5 @@
 import { unwrapResponse } from '@/lib/api-client';
+import { REQUEST_TIMEOUT_MS } from '@/lib/http-transport';
 import { TOKENS_KEY } from '@/lib/token-manager';
 import { setUpLibrary } from '@/test/support/library';
 import { MINUTE_MS } from '@/test/support/library-time';
@@ -109,6 +110,21 @@ describe('token refresh', () => {
     restore();
 
     expect(await requestLoans(phone)).toHaveLength(4);
+  });
+
+  it('stays signed in when the refresh times out', async () => {
+    const phone = await startPhoneWithExpiredAccessToken();
+    const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+    interceptRequests(phone, '/auth/refresh', () => {
+      // Fire the transport's timer instead of waiting for it; fetch rejects once it is aborted.
+      const [onTimeout] = setTimeoutSpy.mock.calls.findLast(([, ms]) => ms === REQUEST_TIMEOUT_MS);
+      onTimeout();
+      throw new Error('aborted');
+    });
+
+    await expect(requestLoans(phone)).rejects.toMatchObject({ code: 'timeout' });
+
+    expect(getMember(phone)).not.toBeNull();
   });
 
   it('stays signed in when the response to a refresh is lost', async () => {

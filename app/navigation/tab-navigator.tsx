@@ -81,9 +81,9 @@ const styles = StyleSheet.create({
     fontFamily: fontFamilies.bold,
     // Overrides the navigation theme's weight, with which Android would drop the font family.
     fontWeight: 'normal',
-    fontSize: 11,
+    // The largest size at which "My Library" fits on a 320 pt screen.
+    fontSize: 10.5,
     lineHeight: 15,
-    // Extends into the button's padding, so that "My Library" fits at 320 pt.
-    marginHorizontal: -5,
+    letterSpacing: -0.25,
   },
 });

@@ -1,7 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewInstance,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
@@ -18,11 +25,25 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isSessionExpired = useSessionExpiry();
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const [formOffset, setFormOffset] = useState(0);
+
+  // Scroll the logo away, so that the keyboard covers neither the error nor the button.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      scrollViewRef.current?.scrollTo({ y: formOffset - spacing.sm });
+    });
+    return () => subscription.remove();
+  }, [formOffset]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <StatusBar style="light" />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.brand}>
           <BrandMark />
           <View style={styles.close}>
@@ -34,7 +55,11 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
             />
           </View>
         </View>
-        <LinearGradient colors={[fixedColors.brand, colors.background]} style={styles.form}>
+        <LinearGradient
+          colors={[fixedColors.brand, colors.background]}
+          style={styles.form}
+          onLayout={({ nativeEvent }) => setFormOffset(nativeEvent.layout.y)}
+        >
           <SignInForm isSessionExpired={isSessionExpired} onSignedIn={navigation.goBack} />
         </LinearGradient>
         <View
@@ -55,7 +80,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: fixedColors.brand },
   content: { flexGrow: 1 },
-  brand: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 40, paddingBottom: spacing.xl },
+  brand: { paddingHorizontal: SCREEN_GUTTER, paddingTop: spacing.sm, paddingBottom: spacing.xl },
   close: { position: 'absolute', top: spacing.sm, left: SCREEN_GUTTER },
   // Above `help`, which would otherwise cover the card's shadow.
   form: { zIndex: 1, paddingHorizontal: SCREEN_GUTTER },

@@ -3,7 +3,7 @@ import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { themeColors } from '@/constants/colors';
 import { setUpLibrary } from '@/test/support/library';
 import { interceptRequests } from '@/test/support/requests';
-import { bookFreeSeat } from '@/test/support/seat-booking';
+import { bookSeat, getAssignment, listFreeSeats } from '@/test/support/seats';
 
 const library = setUpLibrary();
 
@@ -13,9 +13,9 @@ async function openSettings(options = {}) {
   return phone;
 }
 
-async function bookSeat() {
-  const api = await library.createApiClient('active');
-  return { api, assignment: await bookFreeSeat(api, library.beaconKey) };
+async function bookFreeSeat() {
+  const [seat] = await listFreeSeats(library);
+  return bookSeat(library, 'active', seat.id);
 }
 
 async function signOut(phone, confirmLabel = 'Yes, sign out') {
@@ -65,7 +65,7 @@ describe('sign-out', () => {
   });
 
   it('warns that a seat is held', async () => {
-    const { assignment } = await bookSeat();
+    const assignment = await bookFreeSeat();
     const phone = await openSettings();
 
     await phone.press('Sign out');
@@ -76,16 +76,16 @@ describe('sign-out', () => {
   });
 
   it('releases the seat when online', async () => {
-    const { api } = await bookSeat();
+    await bookFreeSeat();
     const phone = await openSettings();
 
     await signOut(phone, 'Release seat and sign out');
 
-    expect((await api.GET('/me/assignment')).data).toBeNull();
+    expect(await getAssignment(library, 'active')).toBeNull();
   });
 
   it('says that the seat stays booked when offline', async () => {
-    await bookSeat();
+    await bookFreeSeat();
     const phone = await openSettings();
     await act(() => phone.services.connectivity.setOnline(false));
 
@@ -97,7 +97,7 @@ describe('sign-out', () => {
   });
 
   it('signs out and says so when the release fails', async () => {
-    await bookSeat();
+    await bookFreeSeat();
     const phone = await openSettings();
     interceptRequests(phone, /\/release$/, () => new Response('', { status: 503 }));
 
@@ -151,7 +151,7 @@ describe('sign-out', () => {
 
     await phone.press(/^Home/);
 
-    expect(await phone.screen.findByText("Couldn't load your loans and holds")).toBeOnTheScreen();
+    expect(await phone.screen.findByText("Couldn't load your account")).toBeOnTheScreen();
     expect(phone.screen.queryByText(/Clean Architecture/)).toBeNull();
   });
 });

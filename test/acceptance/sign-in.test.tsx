@@ -129,5 +129,5 @@ it('opens Sign-in when the session has expired', async () => {
 
   await phone.restart();
 
-  expect(await phone.screen.findByText('Your session has ended. Sign in again')).toBeOnTheScreen();
+  expect(await phone.screen.findByText('Your session has ended')).toBeOnTheScreen();
 });

@@ -43,7 +43,7 @@ export function SignInForm({ isSessionExpired, onSignedIn }: SignInFormProps): R
         Sign in
       </Text>
       {isSessionExpired && signIn.isIdle && (
-        <Banner icon="time" title="Your session has ended. Sign in again" />
+        <Banner icon="time" title="Your session has ended" message="Sign in again to continue." />
       )}
       <CredentialField
         control={control}

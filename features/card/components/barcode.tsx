@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: fixedColors.white,
   },
-  libraryId: { color: fixedColors.black, letterSpacing: 3 },
+  libraryId: { color: fixedColors.black, letterSpacing: 1 },
 });

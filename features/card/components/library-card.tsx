@@ -13,8 +13,11 @@ import type { MemberResponse } from '@/lib/api-types.generated';
 
 import { Barcode } from './barcode';
 
+const MAX_LARGE_NAME_LENGTH = 16;
+
 export function LibraryCard({ member }: { member: MemberResponse }): ReactElement {
   const libraryName = useConfig().data?.libraryName ?? 'Library';
+  const isNameLong = member.name.length > MAX_LARGE_NAME_LENGTH;
   useMaxBrightness();
 
   return (
@@ -37,7 +40,7 @@ export function LibraryCard({ member }: { member: MemberResponse }): ReactElemen
           <Text variant="eyebrow" style={styles.memberType}>
             {MEMBER_TYPE_LABELS[member.type]}
           </Text>
-          <Text variant="title" style={styles.memberName}>
+          <Text variant={isNameLong ? 'heading' : 'title'} style={styles.memberName}>
             {member.name}
           </Text>
         </View>

@@ -55,7 +55,7 @@ export function GuestCard({ onSignIn }: { onSignIn: () => void }): ReactElement 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.hero, overflow: 'hidden' },
-  watermark: { position: 'absolute', top: -14, right: -40, transform: [{ rotate: '14deg' }] },
+  watermark: { position: 'absolute', top: -24, right: -52, transform: [{ rotate: '14deg' }] },
   titles: { gap: spacing.xs, marginBottom: spacing.xs, maxWidth: 250 },
   title: { color: fixedColors.onGradient },
   secondaryText: { color: fixedColors.onGradientSecondary },
