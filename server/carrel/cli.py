@@ -5,6 +5,7 @@ import logging
 
 import typer
 
+from carrel.admin.commands import app as admin_app
 from carrel.core.settings import load_settings
 from carrel.imports.commands import app as import_app
 from carrel.library_system.checks import check_library_system
@@ -16,6 +17,7 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 app.add_typer(import_app, name="import")
+app.add_typer(admin_app)
 
 
 @app.command("check-library-system")

@@ -6,12 +6,14 @@ from carrel.core.settings import load_settings
 from carrel.core.task_queue import create_task_queue
 
 TASK_MODULES = [
+    "carrel.admin.tasks",
     "carrel.assignments.tasks",
     "carrel.auth.tasks",
     "carrel.circulation.tasks",
     "carrel.mirror.tasks",
 ]
 TASK_INTERVALS = {
+    "admin.apply_retention": timedelta(hours=1),
     "assignments.apply_deadlines": timedelta(seconds=30),
     "assignments.maintain_history": timedelta(hours=1),
     "auth.purge_sessions": timedelta(hours=6),

@@ -16,6 +16,7 @@ from dev.app import create_dev_app
 from dev.demo import activity
 from dev.demo.members import DEMO_LOGINS, DEMO_PASSWORD
 from dev.demo.seed import refresh_demo_data
+from dev.demo.staff import STAFF_PASSWORD, STAFF_USERNAME
 from dev.disposable_server import serve_until_stopped
 from dev.prerequisites import check_services
 from dev.settings import DEV_DATABASE_NAME, DEV_PORT, build_dev_environment, build_dev_settings
@@ -47,6 +48,7 @@ def prepare_database() -> None:
     print(f"Test logins (password {DEMO_PASSWORD}):")
     for login in DEMO_LOGINS:
         print(f"  {login.library_id}  {login.description}")
+    print(f"Back office login: {STAFF_USERNAME} / {STAFF_PASSWORD}")
 
 
 @app.command("serve")

@@ -12,10 +12,12 @@ from dev.demo.circulation import seed_circulation
 from dev.demo.members import seed_members
 from dev.demo.occupants import refresh_occupants
 from dev.demo.rooms import seed_rooms
+from dev.demo.staff import seed_staff
 
 
 async def seed_demo_data(session: AsyncSession, now: datetime, settings: Settings) -> None:
     await seed_members(session)
+    await seed_staff(session)
     await seed_catalog(session, now, settings)
     await seed_circulation(session, now, settings)
     await seed_rooms(session, now, settings)
@@ -26,5 +28,6 @@ async def refresh_demo_data(session: AsyncSession, now: datetime, settings: Sett
     if (await session.exec(select(Member).limit(1))).first() is None:
         await seed_demo_data(session, now, settings)
         return
+    await seed_staff(session)
     await seed_circulation(session, now, settings)
     await refresh_occupants(session, now, settings)
