@@ -6,9 +6,11 @@ import logging
 import typer
 
 from carrel.admin.commands import app as admin_app
-from carrel.core.settings import load_settings
+from carrel.core.database import DatabaseConnectionError
+from carrel.core.settings import DatabaseSettings, load_settings, read_environment
 from carrel.imports.commands import app as import_app
 from carrel.library_system.checks import check_library_system
+from carrel.migrations import apply_migrations
 
 app = typer.Typer(
     help="Manage a Carrel installation.",
@@ -18,6 +20,13 @@ app = typer.Typer(
 )
 app.add_typer(import_app, name="import")
 app.add_typer(admin_app)
+
+
+@app.command("migrate")
+def migrate_database() -> None:
+    """Create or upgrade the tables in DATABASE_URL."""
+    apply_migrations(read_environment(DatabaseSettings))
+    print("The database is up to date.")
 
 
 @app.command("check-library-system")
@@ -30,3 +39,10 @@ def report_library_system_checks() -> None:
         print(f"FAIL {result.name}: {result.failure}" if result.failure else f"ok   {result.name}")
     if any(result.failure for result in results):
         raise typer.Exit(1)
+
+
+def main() -> None:
+    try:
+        app()
+    except DatabaseConnectionError as error:
+        raise SystemExit(f"{error}. Check DATABASE_URL.") from None

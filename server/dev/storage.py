@@ -2,10 +2,7 @@
 
 import asyncio
 from contextlib import suppress
-from pathlib import Path
 
-from alembic import command
-from alembic.config import Config
 from asyncpg import DuplicateDatabaseError
 from redis.asyncio import Redis
 from sqlalchemy import text
@@ -15,9 +12,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 import carrel.models  # noqa: F401  # registers every table
 from carrel.core.database import open_connection
 from carrel.core.settings import DatabaseSettings, Settings
+from carrel.migrations import apply_migrations
 from dev.settings import build_database_url
-
-ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
 
 
 async def execute_maintenance_statement(statement: str) -> None:
@@ -45,10 +41,7 @@ async def recreate_database(database_name: str) -> None:
 
 
 async def migrate_database(database_url: str) -> None:
-    settings = DatabaseSettings(database_url=database_url)
-    config = Config(ALEMBIC_CONFIG_PATH, attributes={"settings": settings})
-    # The migration environment starts its own event loop.
-    await asyncio.to_thread(command.upgrade, config, "head")
+    await asyncio.to_thread(apply_migrations, DatabaseSettings(database_url=database_url))
 
 
 async def delete_all_rows(session: AsyncSession) -> None:

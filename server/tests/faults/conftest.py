@@ -1,4 +1,4 @@
-"""An installation on private services. These fixtures replace the suite's `settings` and `context`."""
+"""An installation on private services, in place of the suite's `context`."""
 
 import asyncio
 from contextlib import aclosing
