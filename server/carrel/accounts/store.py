@@ -27,7 +27,9 @@ async def store_loans(
         .join(CatalogItem)
         .where(is_any_of(col(Copy.external_id), (record.copy_external_id for record in records)))
     )
-    copies = {external_id: (id, item_id, title) for external_id, id, item_id, title in copy_rows}
+    copies = {
+        external_id: (copy_id, item_id, title) for external_id, copy_id, item_id, title in copy_rows
+    }
 
     for record in records:
         loan = stored_loans.pop(record.external_id, None) or Loan(
@@ -70,7 +72,7 @@ async def store_holds(session: AsyncSession, member_id: int, records: list[HoldR
             is_any_of(col(CatalogItem.record_id), (record.record_id for record in records))
         )
     )
-    items = {record_id: (id, title) for record_id, id, title in item_rows}
+    items = {record_id: (item_id, title) for record_id, item_id, title in item_rows}
 
     for record in records:
         hold = stored_holds.pop(record.external_id, None) or Hold(

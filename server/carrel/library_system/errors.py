@@ -35,6 +35,14 @@ class PasswordExpiredError(ApiError):
     message = "Your password has expired. Change it on the library's website"
 
 
+class MemberNotFoundError(ApiError):
+    """The member was deleted, or has a new library ID. The 401 ends their session."""
+
+    status_code = 401
+    code = "member_not_found"
+    message = "Your library card has changed. Sign in again"
+
+
 class LibrarySystemRefusalError(ConflictError):
     """The library system refused a write under its own rules."""
 

@@ -80,7 +80,8 @@ class LibrarySystem(Protocol):
     async def verify_credentials(self, library_id: str, password: str) -> MemberProfile | None:
         """Return the member's profile, or None if the credentials are wrong."""
 
-    async def get_member(self, library_id: str) -> MemberProfile: ...
+    async def get_member(self, library_id: str) -> MemberProfile:
+        """Raise `MemberNotFoundError` if the library system is sure that the member is gone."""
 
     async def get_account(self, member_external_id: str) -> AccountSnapshot | None:
         """Return None if the library system holds no circulation data."""

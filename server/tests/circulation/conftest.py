@@ -1,6 +1,6 @@
 """A test that uses `library` runs on both backends, unless its module overrides `backend`."""
 
-from contextlib import aclosing
+from contextlib import AsyncExitStack, aclosing
 
 import pytest
 
@@ -69,3 +69,11 @@ def api(build_api, member):
 @pytest.fixture
 def time_zone(settings):
     return settings.library_time_zone
+
+
+@pytest.fixture
+async def idle_connections(context):
+    """Fill the pool. Otherwise the first of two racing requests ends while the second connects."""
+    async with AsyncExitStack() as stack:
+        for _ in range(5):
+            await stack.enter_async_context(context.engine.connect())

@@ -1,6 +1,8 @@
 import asyncio
 from types import SimpleNamespace
 
+import pytest
+
 from tests.circulation.member_api import get_refusal
 
 
@@ -72,6 +74,7 @@ async def test_sixth_hold_is_refused(library, member, api):
     assert len(await api.list_holds()) == 5
 
 
+@pytest.mark.usefixtures("idle_connections")
 async def test_parallel_holds_cannot_exceed_five(library, member, api):
     await add_holds(library, member, 3)
     items = [await library.add_lent_item() for _ in range(4)]
@@ -82,6 +85,7 @@ async def test_parallel_holds_cannot_exceed_five(library, member, api):
     assert len(await api.list_holds()) == 5
 
 
+@pytest.mark.usefixtures("idle_connections")
 async def test_parallel_duplicates_place_one_hold(library, api):
     item = await library.add_lent_item()
 
@@ -90,6 +94,7 @@ async def test_parallel_duplicates_place_one_hold(library, api):
     assert sorted(response.status_code for response in responses) == [201, 409]
 
 
+@pytest.mark.usefixtures("idle_connections")
 async def test_parallel_members_get_distinct_positions(library, build_api):
     item = await library.add_lent_item()
     apis = [build_api(await library.add_member()) for _ in range(3)]

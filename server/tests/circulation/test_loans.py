@@ -138,6 +138,7 @@ async def test_ready_hold_does_not_reserve_other_copies(library, member, api):
     assert (await api.get_only_loan())["reservedByOthers"] is False
 
 
+@pytest.mark.usefixtures("idle_connections")
 async def test_parallel_extensions_count_once(library, build_api, koha):
     koha.max_renewals = 3
     member = await library.add_member(max_renewals=3)

@@ -93,6 +93,7 @@ async def test_each_event_is_mailed_once(library, member, mailbox, clock, run_ta
     assert mailbox.list_subjects() == ["Library items due soon", "Library items overdue"]
 
 
+@pytest.mark.usefixtures("idle_connections")
 async def test_parallel_runs_send_one_mail(library, member, mailbox, run_tasks):
     await library.add_lent_item(member=member, due_date=DUE_SOON_DATE)
 

@@ -14,7 +14,7 @@ from carrel.core.clock import Clock
 from carrel.core.settings import Settings
 from carrel.library_system.errors import (
     LibrarySystemRefusalError,
-    LibrarySystemUnavailableError,
+    MemberNotFoundError,
     PasswordExpiredError,
     UnconfirmedWriteError,
     translate_failures,
@@ -81,7 +81,7 @@ class KohaLibrarySystem:
             ):
                 if patrons := await self._api.list_rows("/patrons", Patron, query):
                     return self._map_patron(patrons[0])
-            raise LibrarySystemUnavailableError("no patron has the member's library ID")
+            raise MemberNotFoundError
 
     async def get_account(self, member_external_id: str) -> AccountSnapshot:
         patron_id = int(member_external_id)

@@ -100,6 +100,7 @@ async def test_ready_hold_past_pickup_date_is_left_to_koha(koha, patron, api):
     assert (await api.get_only_hold())["status"] == "ready"
 
 
+@pytest.mark.usefixtures("idle_connections")
 async def test_parallel_reads_share_one_refresh(koha, api):
     await asyncio.gather(api.list_loans(), api.list_holds(), api.list_loans())
 

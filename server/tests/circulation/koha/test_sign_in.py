@@ -106,3 +106,12 @@ async def test_token_refresh_reads_exactly_the_members_patron(koha, client, sign
     response = await client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
 
     assert response.json()["member"] == tokens["member"] | {"status": "suspended"}
+
+
+async def test_deleted_patron_cannot_refresh_token(koha, client, sign_in):
+    tokens = (await sign_in(koha.add_patron()["cardnumber"])).json()
+    koha.patrons.clear()
+
+    response = await client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
+
+    assert get_refusal(response) == (401, "member_not_found")

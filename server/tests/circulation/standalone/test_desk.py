@@ -74,6 +74,7 @@ async def test_check_out_rejects_copy_that_does_not_circulate_here(
         await check_out(await create_copy(session, **copy_values), member)
 
 
+@pytest.mark.usefixtures("idle_connections")
 async def test_parallel_check_outs_lend_copy_once(context, session, copy, clock, time_zone):
     members = [await create_member(session) for _ in range(2)]
 

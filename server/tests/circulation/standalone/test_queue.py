@@ -97,6 +97,7 @@ async def test_withdrawing_item_cancels_its_holds(library, session):
     assert hold.status == HoldStatus.CANCELLED
 
 
+@pytest.mark.usefixtures("idle_connections")
 async def test_hold_racing_return_never_waits_beside_free_copy(library, api):
     item = await library.add_lent_item()
 
