@@ -4,8 +4,12 @@ import { resetDevServer, type DevApi } from '../dev-api';
 import { startDevServer } from '../dev-server';
 import { createBrowserPhone, type BrowserPhone } from './browser-phone';
 
-// Chromium itself logs each refused or failed request; the app has no say in that.
-const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
+const EXPECTED_MESSAGES = [
+  // Chromium itself logs each refused or failed request.
+  /^(Failed to load resource|WebSocket connection to)/,
+  // playwright.config.ts turns reduced motion on, which Reanimated points out in a dev build.
+  /^\[Reanimated\] Reduced motion setting is enabled/,
+];
 
 export const test = base.extend<{ library: DevApi; phone: BrowserPhone }, { apiUrl: string }>({
   apiUrl: [
@@ -22,7 +26,8 @@ export const test = base.extend<{ library: DevApi; phone: BrowserPhone }, { apiU
     page.on('pageerror', (error) => consoleMessages.push(error.stack ?? error.message));
     page.on('console', (message) => {
       const isProblem = ['warning', 'error'].includes(message.type());
-      if (isProblem && !NETWORK_LOG.test(message.text())) consoleMessages.push(message.text());
+      const isExpected = EXPECTED_MESSAGES.some((pattern) => pattern.test(message.text()));
+      if (isProblem && !isExpected) consoleMessages.push(message.text());
     });
 
     await provide(await createBrowserPhone(page, library));
