@@ -68,11 +68,12 @@ async def list_summaries(connection: AsyncConnection, item_ids: Sequence[int]) -
 
 
 async def get_item_detail(session: AsyncSession, item_id: int) -> ItemDetail:
-    result = await session.exec(SELECT_DETAILS, params={"item_ids": [item_id]})
+    connection = await session.connection()
+    result = await connection.execute(SELECT_DETAILS, {"item_ids": [item_id]})
     row = result.mappings().one_or_none()
     if row is None:
         raise ItemNotFoundError
-    copies = await session.exec(
+    copies = await connection.execute(
         select(Copy)
         .where(col(Copy.item_id) == item_id, ~col(Copy.is_withdrawn))
         .order_by(
@@ -82,4 +83,4 @@ async def get_item_detail(session: AsyncSession, item_id: int) -> ItemDetail:
             col(Copy.id),
         )
     )
-    return ItemDetail.model_validate(nest_availability(row) | {"copies": copies.scalars().all()})
+    return ItemDetail.model_validate(nest_availability(row) | {"copies": copies.all()})

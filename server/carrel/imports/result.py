@@ -19,6 +19,10 @@ class ImportCounts(BaseModel):
     updated: int = 0
     unchanged: int = 0
 
+    @property
+    def total(self) -> int:
+        return self.created + self.updated + self.unchanged
+
     def add(self, *, total: int, created: int, updated: int) -> None:
         self.created += created
         self.updated += updated

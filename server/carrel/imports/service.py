@@ -49,5 +49,8 @@ async def import_source(job: ImportJob, kind: ImportKind) -> None:
 async def import_csv(job: ImportJob, kind: ImportKind) -> None:
     """A CSV file is one transaction: with any error, nothing is imported."""
     await CSV_KINDS[kind].import_rows(job)
-    if not job.result.error_count:
-        await job.end_transaction()
+    if job.result.error_count:
+        return
+    if not any(counts.total for counts in job.result.counts.values()):
+        raise InvalidFileError("The file has a header but no rows")
+    await job.end_transaction()

@@ -16,8 +16,8 @@ from carrel.imports.errors import InvalidFileError
 GZIP_SIGNATURE = b"\x1f\x8b"
 # .xlsx and .ods, then .xls.
 WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
-# A field terminator followed by two indicators and a subfield delimiter.
-MARC21_PATTERN = re.compile(rb"\x1e[ -~]{2}\x1f")
+# The last entry of a directory and the field terminator after it.
+MARC21_PATTERN = re.compile(rb"\d{12}\x1e")
 SAMPLE_BYTES = 100_000
 
 

@@ -16,4 +16,6 @@ def clean_text(text: str) -> str:
     """Compose accents, drop invisible characters and collapse whitespace."""
     if not (text.isascii() and text.isprintable()):
         text = unicodedata.normalize("NFC", INVISIBLE_PATTERN.sub("", text))
+        # Few fonts have the two ligature halves of MARC-8. U+0361 is the whole ligature.
+        text = text.replace("\ufe20", "\u0361").replace("\ufe21", "")
     return " ".join(text.split())

@@ -29,11 +29,11 @@ from carrel.models.predicates import is_any_of
 class CatalogRow(Row):
     record_id: Identifier
     title: str
-    authors: Values = []
+    authors: Values = Field(default_factory=list)
     year: Annotated[Integer, Field(ge=1000, le=2099)] | None = None
-    isbn: Isbns = []
+    isbn: Isbns = Field(default_factory=list)
     call_number: Name = ""
-    subjects: Values = []
+    subjects: Values = Field(default_factory=list)
     barcode: Identifier | None = None
     location: Name = ""
 

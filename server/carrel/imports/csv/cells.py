@@ -1,6 +1,7 @@
 """Column types. A `ValueError`'s text completes a sentence that starts with the cell's value."""
 
 import re
+import unicodedata
 from typing import Annotated
 
 from pydantic import AfterValidator, BeforeValidator, Field
@@ -12,9 +13,9 @@ VALUE_SEPARATOR_PATTERN = re.compile(r"[|;]")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d(?:[.,]\d+)?E\+\d+|\d[.,]\d+E\d+", re.IGNORECASE)
 # How exports keep a spreadsheet from reading digits as a number: ="007" and '007.
 TEXT_GUARD_PATTERN = re.compile(r"""="(.*)"|'(\d+)""")
-ZERO_DECIMALS_PATTERN = re.compile(r"(\d+)\.0")
-GROUPED_DIGITS_PATTERN = re.compile(r"\d{1,3}(?:[,. '’]\d{3})+")
-INTEGER_PATTERN = re.compile(r"(\d+)(?:[.,]0{1,2})?")
+ZERO_DECIMALS_PATTERN = re.compile(r"(\d+)[.,]00?")
+GROUPED_DIGITS_PATTERN = re.compile(r"[1-9]\d{0,2}([,. '’])\d{3}(?:\1\d{3})*")
+PLACEHOLDER_PATTERN = re.compile(r"n/a|nan|inf|null|none|[-–—?]+|#[a-z/0]+[!?]?", re.IGNORECASE)
 ISBN_QUALIFIER_PATTERN = re.compile(r"^ISBN(?:-1[03])?:?|\(.*\)", re.IGNORECASE)
 
 SCIENTIFIC_NOTATION_ADVICE = (
@@ -30,6 +31,10 @@ def split_values(cell: str) -> list[str]:
 
 
 def remove_number_format(cell: str) -> str:
+    """Undo a spreadsheet's display of digits. No column has fractions, so 1.234 is 1234."""
+    cell = unicodedata.normalize("NFKC", cell)
+    if GROUPED_DIGITS_PATTERN.fullmatch(cell):
+        return "".join(filter(str.isdigit, cell))
     match = TEXT_GUARD_PATTERN.fullmatch(cell) or ZERO_DECIMALS_PATTERN.fullmatch(cell)
     return "".join(match.groups("")) if match else cell
 
@@ -37,17 +42,16 @@ def remove_number_format(cell: str) -> str:
 def parse_identifier(cell: str) -> str:
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(cell):
         raise ValueError(f"has lost its digits: {SCIENTIFIC_NOTATION_ADVICE}")
+    if PLACEHOLDER_PATTERN.fullmatch(cell):
+        raise ValueError("is not an identifier. Enter one, or leave the cell blank")
     return remove_number_format(cell)
 
 
 def parse_integer(cell: str) -> int:
-    # In a column of whole numbers, 1.234 and 1,234 can only be 1234.
-    if GROUPED_DIGITS_PATTERN.fullmatch(cell):
-        return int("".join(filter(str.isdigit, cell)))
-    match = INTEGER_PATTERN.fullmatch(remove_number_format(cell))
-    if match is None:
+    digits = remove_number_format(cell)
+    if not digits.isdecimal():
         raise ValueError("is not a whole number")
-    return int(match[1])
+    return int(digits)
 
 
 def parse_boolean(cell: str) -> bool:

@@ -6,7 +6,7 @@ from typing import Annotated, ClassVar
 from pydantic import BeforeValidator, Field
 
 from carrel.core.errors import ApiError
-from carrel.imports.csv.cells import Boolean, Identifier, Integer, split_values
+from carrel.imports.csv.cells import Boolean, Integer, split_values
 from carrel.imports.csv.rooms import describe_unknown_room, load_rooms_by_name
 from carrel.imports.csv.rows import Row, read_unique_rows
 from carrel.imports.job import ImportJob
@@ -35,7 +35,7 @@ Position = Annotated[Integer, Field(ge=1, le=MAX_POSITION)]
 
 class SeatRow(Row):
     room: str
-    label: Annotated[Identifier, Field(max_length=MAX_LABEL_LENGTH)]
+    label: Annotated[str, Field(max_length=MAX_LABEL_LENGTH)]
     row: Position | None = None
     column: Position | None = None
     features: Annotated[set[SeatFeature], BeforeValidator(parse_features)] | None = None

@@ -20,9 +20,10 @@ LEADER_LENGTH = 24
 
 RECORD_TERMINATOR_PATTERN = re.compile(b"\x1d")
 ESCAPE = b"\x1b"
-# What Latin-1 text looks like when read as MARC-8: an unassigned byte, or an accent on no letter.
+# What Latin-1 text looks like when read as MARC-8: an unassigned byte, or é as a caron on a
+# character that never has one.
 INVALID_MARC8_PATTERN = re.compile(
-    rb"[\xaf\xbb\xbe\xbf\xc9-\xdf\xfc\xfd\xff]|[\xe0-\xea][ ,.\x1e\x1f]"
+    rb"[\xaf\xbb\xbe\xbf\xc9-\xdf\xfc\xfd\xff]|\xe9[ ,.\x1e\x1fbfmpqvx]"
 )
 
 XML_ENCODING_PATTERN = re.compile(rb"""<\?xml[^>]*encoding=["']([\w.-]+)""")
@@ -114,9 +115,9 @@ def parse_marcxml(content: bytes, prefix: bytes | None, parser: etree.XMLParser)
     for element in root.iterchildren("{*}leader"):
         record.leader = Leader((element.text or "").ljust(LEADER_LENGTH)[:LEADER_LENGTH])
     for element in root.iterchildren("{*}controlfield"):
-        record.add_field(Field(element.get("tag", ""), data=element.text or ""))
+        record.fields.append(Field(element.get("tag", ""), data=element.text or ""))
     for element in root.iterchildren("{*}datafield"):
         indicators = Indicators(element.get("ind1", " "), element.get("ind2", " "))
         subfields = [Subfield(child.get("code", ""), child.text or "") for child in element]
-        record.add_field(Field(element.get("tag", ""), indicators, subfields))
+        record.fields.append(Field(element.get("tag", ""), indicators, subfields))
     return record
