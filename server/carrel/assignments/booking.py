@@ -7,8 +7,9 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import bindparam, or_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import col, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from carrel.assignments import rules
 from carrel.assignments.deadlines import end_assignments_past_deadline
@@ -23,19 +24,20 @@ from carrel.assignments.queries import AssignmentDetail
 from carrel.assignments.schemas import PresenceProof, SeatRequest
 from carrel.auth.errors import InvalidTokenError, MemberSuspendedError
 from carrel.core.enums import MemberStatus
-from carrel.models.assignment import AssignmentState, SeatAssignment, is_assignment_open
+from carrel.models.assignment import SeatAssignment, is_assignment_open
 from carrel.models.member import Member
 from carrel.models.room import Room, Seat
 from carrel.rooms.beacons import BEACON_ID_QUERY
-from carrel.rooms.changes import announce_room_change
+from carrel.rooms.changes import NOTIFY_EXPRESSION, announce_room_change, get_changed_room_ids
 from carrel.rooms.errors import SeatNotFoundError
 from carrel.rooms.hours import calculate_opening_state
 
 # One round trip reads all that the rules need: one row per open assignment of the seat or the
-# member, and at least one row. Statements are built once, which halves the cost of running them.
+# member, and at least one row. It is built once, since building costs more than running it.
 BOOKING_STATE_QUERY = (
-    select(Member.status, BEACON_ID_QUERY.scalar_subquery(), Seat, Room)
-    .add_columns(SeatAssignment)
+    Select[MemberStatus, int | None, Seat, Room, SeatAssignment](
+        col(Member.status), BEACON_ID_QUERY.scalar_subquery(), Seat, Room, SeatAssignment
+    )
     .select_from(Member)
     .outerjoin(Seat, col(Seat.id) == bindparam("seat_id"))
     .outerjoin(Room)
@@ -49,7 +51,12 @@ BOOKING_STATE_QUERY = (
     )
     .where(col(Member.id) == bindparam("member_id"))
 )
-INSERT_STATEMENT = insert(SeatAssignment).on_conflict_do_nothing().returning(SeatAssignment)
+# The notification is part of the insert, which saves a round trip.
+INSERT_STATEMENT = (
+    insert(SeatAssignment)
+    .on_conflict_do_nothing()
+    .returning(col(SeatAssignment.id), NOTIFY_EXPRESSION)
+)
 
 
 @dataclass(frozen=True)
@@ -112,6 +119,23 @@ def check_seat_available(state: BookingState, now: datetime, time_zone: ZoneInfo
     return ends_at
 
 
+async def insert_assignment(
+    session: AsyncSession, assignment: SeatAssignment, room_id: int
+) -> bool:
+    """Set `assignment.id`, or return False if the seat or the member has an open assignment."""
+    parameters = assignment.model_dump(exclude_none=True) | {"room_id": room_id}
+    try:
+        assignment_id = await (await session.connection()).scalar(INSERT_STATEMENT, parameters)
+    except IntegrityError:
+        # Unique conflicts insert nothing, so this is the foreign key of a just-deleted seat.
+        raise SeatNotFoundError from None
+    if assignment_id is None:
+        return False
+    assignment.id = assignment_id
+    get_changed_room_ids(session).add(room_id)
+    return True
+
+
 async def book_seat(
     session: AsyncSession,
     member_id: int,
@@ -128,23 +152,16 @@ async def book_seat(
             return AssignmentDetail(state.member_assignment, state.seat, state.room)
         if state.member_assignment:
             raise AlreadyAssignedError
-        values = {
-            "member_id": member_id,
-            "seat_id": seat_id,
-            "beacon_id": state.beacon_id,
-            "state": AssignmentState.ACTIVE,
-            "started_at": now,
-            "ends_at": check_seat_available(state, now, time_zone),
-            "last_beacon_at": now,
-            "reporting_device_id": proof and proof.device_id,
-        }
-        try:
-            assignment = await session.scalar(INSERT_STATEMENT, values)
-        except IntegrityError:
-            # Unique conflicts insert nothing, so this is the foreign key of a just-deleted seat.
-            raise SeatNotFoundError from None
-        if assignment:
-            await announce_room_change(session, state.room.id)
+        assignment = SeatAssignment(
+            member_id=member_id,
+            seat_id=seat_id,
+            beacon_id=state.beacon_id,
+            started_at=now,
+            ends_at=check_seat_available(state, now, time_zone),
+            last_beacon_at=now,
+            reporting_device_id=proof.device_id if proof else None,
+        )
+        if await insert_assignment(session, assignment, state.room.id):
             return AssignmentDetail(assignment, state.seat, state.room)
     raise SeatTakenError
 

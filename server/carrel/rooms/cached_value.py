@@ -1,6 +1,7 @@
 """A value that many concurrent requests share for a short time."""
 
 import asyncio
+import math
 import time
 from collections.abc import Awaitable, Callable
 from datetime import datetime
@@ -9,6 +10,8 @@ from typing import Generic, TypeVar
 from carrel.core.clock import Clock
 
 MAX_AGE_SECONDS = 0.5
+# During a burst of writes, readers wait this long at most and share one load.
+MIN_LOAD_INTERVAL_SECONDS = 0.1
 
 ValueT = TypeVar("ValueT")
 
@@ -22,7 +25,8 @@ class CachedValue(Generic[ValueT]):
         self._task: asyncio.Task[ValueT] | None = None
         # A queued load has read nothing yet, so it will include every change made so far.
         self._is_queued = False
-        self._expires_at = 0.0
+        self._is_invalidated = False
+        self._loaded_at = -math.inf
         self._loaded_for = clock.now()
 
     async def get_value(self) -> ValueT:
@@ -36,17 +40,19 @@ class CachedValue(Generic[ValueT]):
         return await asyncio.shield(self._task)
 
     def invalidate(self) -> None:
-        self._expires_at = 0.0
+        self._is_invalidated = True
 
     def _is_fresh(self) -> bool:
         # Deadlines follow the injected clock, which can jump.
         clock_change = abs((self._clock.now() - self._loaded_for).total_seconds())
-        return time.monotonic() < self._expires_at and clock_change < MAX_AGE_SECONDS
+        age = max(time.monotonic() - self._loaded_at, clock_change)
+        return not self._is_invalidated and age < MAX_AGE_SECONDS
 
     async def _load_after(self, previous_task: asyncio.Task[ValueT] | None) -> ValueT:
         if previous_task and not previous_task.done():
             await asyncio.wait([previous_task])
-        self._is_queued = False
-        self._expires_at = time.monotonic() + MAX_AGE_SECONDS
+        await asyncio.sleep(max(self._loaded_at + MIN_LOAD_INTERVAL_SECONDS - time.monotonic(), 0))
+        self._is_queued = self._is_invalidated = False
+        self._loaded_at = time.monotonic()
         self._loaded_for = self._clock.now()
         return await self._load(self._loaded_for)

@@ -6,7 +6,7 @@ from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager, suppress
 
 import asyncpg
-from sqlalchemy import bindparam, func
+from sqlalchemy import Integer, Text, bindparam, cast, func
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -15,13 +15,14 @@ from carrel.core.database import DatabaseConnectionError, open_connection
 CHANNEL = "room_changed"
 RECONNECT_DELAY_SECONDS = 1
 PING_INTERVAL_SECONDS = 5
-NOTIFY_STATEMENT = select(func.pg_notify(CHANNEL, bindparam("room_id")))
+NOTIFY_EXPRESSION = func.pg_notify(CHANNEL, cast(bindparam("room_id", type_=Integer), Text))
+NOTIFY_STATEMENT = select(NOTIFY_EXPRESSION)
 
 logger = logging.getLogger(__name__)
 
 
 def get_changed_room_ids(session: AsyncSession) -> set[int]:
-    """Return the ids that `announce_room_change` has received for `session`."""
+    """Return the mutable set of the rooms whose change `session` has announced."""
     room_ids: set[int] = session.info.setdefault(CHANNEL, set())
     return room_ids
 
@@ -29,7 +30,7 @@ def get_changed_room_ids(session: AsyncSession) -> set[int]:
 async def announce_room_change(session: AsyncSession, room_id: int) -> None:
     """PostgreSQL delivers the notification when the transaction commits."""
     get_changed_room_ids(session).add(room_id)
-    await session.exec(NOTIFY_STATEMENT, params={"room_id": str(room_id)})
+    await session.exec(NOTIFY_STATEMENT, params={"room_id": room_id})
 
 
 async def wait_until_lost(connection: "asyncpg.Connection[asyncpg.Record]") -> None:

@@ -14,7 +14,6 @@ from carrel.rooms.schemas import SeatUpdate
 
 # Catches what no notification announces: a passed deadline, or a change during an outage.
 REFRESH_INTERVAL_SECONDS = 1
-MIN_PUSH_INTERVAL_SECONDS = 0.05
 # A room with many subscribers batches its changes, so that pushes cannot starve bookings.
 MAX_MESSAGES_PER_SECOND = 2000
 
@@ -84,5 +83,4 @@ class RoomFeed:
         self._revision = Revision(grid, self._revision.grid)
         self._published.set()
         self._published = asyncio.Event()
-        batch_seconds = self.subscriber_count / MAX_MESSAGES_PER_SECOND
-        await asyncio.sleep(max(batch_seconds, MIN_PUSH_INTERVAL_SECONDS))
+        await asyncio.sleep(self.subscriber_count / MAX_MESSAGES_PER_SECOND)

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Query, Request, Response, WebSocket, status
 from sqlmodel import col, select
 
-from carrel.auth.dependencies import get_member_id
+from carrel.auth.dependencies import BearerDep, get_member_id
 from carrel.core.dependencies import NowDep, SessionDep, SettingsDep
 from carrel.core.schemas import EntityId
 from carrel.models.room import Beacon
@@ -28,15 +28,16 @@ router = APIRouter(tags=["rooms"], lifespan=run_seat_hub)
 
 @router.get(
     "/rooms/{room_id}/seats",
-    dependencies=REQUIRE_MEMBER,
     response_model=list[SeatResponse],
     responses={
         200: {"headers": {STAMP_HEADER: {"schema": {"type": "integer"}}}},
         304: {"description": "The grid still matches `If-None-Match`."},
     },
 )
-async def list_room_seats(request: Request, room_id: EntityId) -> Response:
+async def list_room_seats(request: Request, room_id: EntityId, bearer: BearerDep) -> Response:
     """List seats by position, then unplaced ones by label."""
+    # Called directly: on the busiest route, one more dependency is a sixth of the work.
+    await get_member_id(request, bearer)
     grid = await get_seat_hub(request).cache.get_grid(room_id)
     headers = {STAMP_HEADER: str(grid.stamp), "ETag": grid.etag, "Cache-Control": "no-cache"}
     if request.headers.get("If-None-Match") == grid.etag:
