@@ -13,7 +13,7 @@ from carrel.imports.service import run_import
 from carrel.models.staff import Upload, UploadStatus
 
 # The first key of PostgreSQL's two-key advisory lock. The second is the upload id.
-UPLOAD_LOCK_NAMESPACE = 50
+UPLOAD_LOCK_NAMESPACE = 7003
 # Celery delivers a task again when its process dies, which a file can cause every time.
 MAX_ATTEMPTS = 3
 MIN_PROGRESS_STEP = 0.01
