@@ -1,5 +1,6 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const globals = require('globals');
 const { readdirSync } = require('node:fs');
 
 // A layer may import only the layers after it.
@@ -35,11 +36,15 @@ function restrictImports(directory, forbiddenDirectories) {
 const featureDirectories = readdirSync(`${__dirname}/features`).map((name) => `features/${name}`);
 
 module.exports = defineConfig([
-  { ignores: ['server', 'ios', 'android', 'dist', '**/.expo', '**/*.generated.ts'] },
+  { ignores: ['server/.*', 'ios', 'android', 'dist', '**/.expo', '**/*.generated.ts'] },
   expoConfig,
   {
     files: ['**/*.{js,mjs}'],
-    languageOptions: { globals: require('globals').node },
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['server/carrel/admin/static/**/*.js'],
+    languageOptions: { globals: globals.browser },
   },
   {
     rules: {

@@ -9,6 +9,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from carrel.accounts.dependencies import DATA_AS_OF_HEADER
 from carrel.accounts.limiter import create_library_system_limiter
+from carrel.admin.app import mount_back_office
 from carrel.assignments.router import router as assignments_router
 from carrel.auth.router import router as auth_router
 from carrel.catalog.router import router as catalog_router
@@ -65,6 +66,7 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
     app.state.library_system_limiter = create_library_system_limiter(settings)
     for router in ROUTERS:
         app.include_router(router)
+    mount_back_office(app)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(ServerTimeMiddleware, clock=clock)
