@@ -61,7 +61,7 @@ defineScene(
     await phone.waitForText('Ask again');
     await phone.capture('permissions/location-denied');
     await phone.press('Not now');
-    await phone.waitForText('Seats are view-only');
+    await phone.waitForText('Booking is off for now');
   },
 );
 

@@ -74,7 +74,7 @@ it('skips both location pages at "Not now"', async () => {
 
   await phone.press('Not now');
 
-  expect(await phone.screen.findByText('Seats are view-only')).toBeOnTheScreen();
+  expect(await phone.screen.findByText('Booking is off for now')).toBeOnTheScreen();
 });
 
 it('asks again after a refusal that the system lets it repeat', async () => {

@@ -51,7 +51,7 @@ export function PermissionSummary({ onReview, onClose }: PermissionSummaryProps)
         reservedHeight={RESERVED_HEIGHT}
       />
       <Text role="heading" variant="title" aria-live="polite">
-        {canBook ? "You're all set" : 'Seats are view-only'}
+        {canBook ? "You're all set" : 'Booking is off for now'}
       </Text>
       <Text color="secondaryText">
         {canBook

@@ -159,3 +159,32 @@ it('drops the pending report and the seat notices at sign-out', async () => {
   expect(member.phone.runtime.presenceStore.getState().pendingReport).toBeNull();
   expect(member.phone.services.notifier.getPending()).toEqual([]);
 });
+
+it('reports at the next launch an exit that happened while the phone was off', async () => {
+  const member = await startSeatedMember(library);
+  await member.lockPhone();
+  await member.phone.stop();
+  await member.leaveLibrary();
+  await member.advanceToMinute(60);
+
+  await member.phone.restart();
+  await member.advanceToMinute(70);
+
+  expect(await member.getState()).toBe('autoReleased');
+});
+
+it('reports a return that happens while the absence report is in flight', async () => {
+  const member = await startSeatedMember(library);
+  const { fetch, beaconScanner } = member.phone.services;
+  const sendRequest = fetch.getMockImplementation()!;
+  fetch.mockImplementationOnce((request) => {
+    void beaconScanner.setBluetoothOn(true);
+    return sendRequest(request);
+  });
+
+  await member.setBluetoothOn(false);
+  await member.advanceToMinute(30);
+
+  expect(countReports(member.phone)).toBe(2);
+  expect(await member.getState()).toBe('active');
+});

@@ -3,6 +3,7 @@ import { queryKeys } from '@/lib/queries';
 import type { Library, PhoneOptions } from '@/test/support/library';
 import { MINUTE_MS, START_TIME } from '@/test/support/library-time';
 import type { Phone } from '@/test/support/phone';
+import { listFreeSeats } from '@/test/support/seats';
 
 export const WARNING_TITLE = 'Still here? Open Carrel to keep your seat';
 export const LEAVE_TITLE = 'You left the library — seat checked out';
@@ -13,16 +14,12 @@ export interface SeatedMemberOptions extends PhoneOptions {
   shouldRestart?: boolean;
 }
 
-/** Sends the request that the confirm sheet sends, for the first free seat of an open room. */
-async function bookFreeSeat({ runtime }: Phone) {
+/** Sends the request that the confirm sheet sends, for the first free seat. */
+async function bookFreeSeat(library: Library, { runtime }: Phone) {
   const { api, presenceStore, settingsStore } = runtime;
-  const rooms = await unwrapResponse(api.GET('/rooms'));
-  const roomId = rooms.find((room) => room.isOpen && room.freeCount > 0)!.id;
-  const seats = await unwrapResponse(
-    api.GET('/rooms/{room_id}/seats', { params: { path: { room_id: roomId } } }),
-  );
+  const [seat] = await listFreeSeats(library);
   const body = {
-    seatId: seats.find((seat) => seat.state === 'free')!.id,
+    seatId: seat!.id,
     beaconKey: presenceStore.getState().lastBeaconKey!,
     deviceId: settingsStore.getState().pushToken,
   };
@@ -38,7 +35,7 @@ export async function startSeatedMember(library: Library, options: SeatedMemberO
     ...options,
   });
   const { beaconScanner, lifecycle, connectivity, notifier } = phone.services;
-  const assignment = await bookFreeSeat(phone);
+  const assignment = await bookFreeSeat(library, phone);
   const params = { path: { assignment_id: assignment.id } };
   const toMinute = (time: number) => (time - START_TIME) / MINUTE_MS;
 
