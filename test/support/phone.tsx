@@ -1,25 +1,27 @@
-import { render, userEvent, waitFor, type RenderResult } from '@testing-library/react-native';
+import { userEvent, waitFor } from '@testing-library/react-native';
 
 import { createAppRuntime } from '@/app/create-app-runtime';
 import type { FakeServices } from '@/test/fakes/create-fake-services';
+
+import { mountInSharedRoot, type MountedElement } from './shared-root';
 
 const CONTROL_ROLE = /^(button|checkbox|link|radio|switch|tab)$/;
 
 /** One phone: its fake services, the app's runtime on them, and the real component tree. */
 export function createPhone(services: FakeServices, waitForRequests: () => Promise<void>) {
   let runtime = createAppRuntime(services);
-  let rendered: RenderResult | null = null;
+  let rendered: MountedElement | null = null;
   const user = userEvent.setup();
 
-  function getScreen(): RenderResult {
+  function getScreen() {
     if (!rendered) throw new Error('The app is not rendered; call phone.render() first');
-    return rendered;
+    return rendered.queries;
   }
 
   async function renderApp() {
     // Loaded on demand, so that a test of background behavior does not compile the screens.
     const { App } = jest.requireActual<typeof import('@/app/app')>('@/app/app');
-    rendered = await render(<App runtime={runtime} />);
+    rendered = await mountInSharedRoot(<App runtime={runtime} />);
     await runtime.ready;
     await waitForRequests();
   }
@@ -38,7 +40,7 @@ export function createPhone(services: FakeServices, waitForRequests: () => Promi
     get runtime() {
       return runtime;
     },
-    /** Queries on this phone alone; the global `screen` is the phone that was rendered last. */
+    /** Queries on this phone alone; the global `screen` covers every phone. */
     get screen() {
       return getScreen();
     },

@@ -8,6 +8,12 @@ jest.mock(
 
 setUpTests();
 
+// Node's own json() builds objects outside Jest's sandbox. TanStack Query does not take those for
+// plain objects, and would not keep the identity of unchanged data as it does on a phone.
+globalThis.Response = class extends Response {
+  json = async () => JSON.parse(await this.text());
+};
+
 // `findBy` and `waitFor` wait for a real server, also on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
 
