@@ -26,6 +26,7 @@ const lightColors = {
   infoTint: '#e0f2fe',
   neutral: '#475569',
   neutralTint: '#eef2f7',
+  skeleton: 'rgba(71, 85, 105, 0.14)',
   backdrop: 'rgba(15, 23, 42, 0.45)',
 };
 
@@ -56,6 +57,7 @@ const darkColors: ThemeColors = {
   infoTint: '#0f2d44',
   neutral: '#a8b5c8',
   neutralTint: '#1b263c',
+  skeleton: 'rgba(168, 181, 200, 0.14)',
   backdrop: 'rgba(2, 6, 16, 0.7)',
 };
 

@@ -1,7 +1,7 @@
 import { coverGradients, type GradientColors } from '@/constants/colors';
 
 const TARGET_LINE_COUNT = 3;
-const MIN_CHARACTERS_PER_LINE = 7;
+const MIN_CHARACTERS_PER_LINE = 8;
 const MAX_CHARACTERS_PER_LINE = 14;
 const TEXT_WIDTH_FRACTION = 0.82;
 const GLYPH_WIDTH_EM = 0.62;
@@ -15,10 +15,15 @@ export function getCoverGradient(itemId: string): GradientColors {
   return coverGradients[hash % coverGradients.length] ?? coverGradients[0];
 }
 
+/** The width in Latin letters. Characters from U+2E80 up (CJK, kana, Hangul) count as two. */
+function measureText(text: string): number {
+  return text.replace(/[\u2e80-\uffff]/g, 'xx').length;
+}
+
 /** The largest size at which the longest word of `title` fits one line and the whole fits the cover. */
 export function calculateCoverFontSize(title: string, coverWidth: number): number {
-  const longestWordLength = Math.max(...title.split(' ').map((word) => word.length));
-  const charactersPerLine = Math.max(longestWordLength, title.length / TARGET_LINE_COUNT);
+  const longestWordLength = Math.max(...title.split(' ').map(measureText));
+  const charactersPerLine = Math.max(longestWordLength, measureText(title) / TARGET_LINE_COUNT);
   const clampedCount = Math.min(
     Math.max(charactersPerLine, MIN_CHARACTERS_PER_LINE),
     MAX_CHARACTERS_PER_LINE,

@@ -1,14 +1,13 @@
 const MINOR_WORDS = new Set(['a', 'an', 'and', 'for', 'in', 'of', 'on', 'the', 'to', 'with']);
 
-/** The first letters of the first two significant words of `title`. */
+/** The first letters of two significant words of `title`; of one in a script without capitals. */
 export function getTitleInitials(title: string): string {
   const words = title.normalize('NFC').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu) ?? [];
   const significantWords = words.filter((word) => !MINOR_WORDS.has(word.toLowerCase()));
-  return (significantWords.length > 0 ? significantWords : words)
-    .slice(0, 2)
-    .map((word) => [...word][0])
-    .join('')
-    .toUpperCase();
+  const [first = '', second = ''] = (significantWords.length > 0 ? significantWords : words).map(
+    (word) => [...word][0],
+  );
+  return (/\p{Lo}/u.test(first + second) ? first : first + second).toUpperCase();
 }
 
 /** Splits `title` at its first colon that a space follows. */

@@ -49,8 +49,8 @@ export function IsbnScannerScreen({ navigation }: RootScreenProps<'IsbnScanner'>
     return (
       <EmptyState
         icon="barcode-outline"
-        title="Does the library have it?"
-        message="Scan the barcode on any book to find it in the catalog. Carrel takes no photos."
+        title="Find it by its barcode"
+        message="Scan any book to see if the library has it. Carrel takes no photos."
         action={{ label: 'Turn on the camera', variant: 'primary', onPress: requestPermission }}
       />
     );

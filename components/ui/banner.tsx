@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   },
   content: {
     flexGrow: 1,
-    flexBasis: 190,
+    flexBasis: 150,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

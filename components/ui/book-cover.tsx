@@ -50,6 +50,7 @@ export function BookCover({ itemId, title, author, size = 'small' }: BookCoverPr
         <View style={styles.rule} />
         <Text
           allowFontScaling={false}
+          lineBreakStrategyIOS="hangul-word"
           numberOfLines={isSmall ? 1 : MAX_TITLE_LINE_COUNT}
           style={[styles.title, { fontSize, lineHeight: Math.round(fontSize * 1.3) }]}
         >

@@ -55,7 +55,11 @@ function getDisabledColors(variant: ButtonVariant, colors: ThemeColors): ButtonC
     return { foreground: fixedColors.onGradientDisabled, border: fixedColors.onGradientFill };
   }
   if (variant === 'plain') return { foreground: colors.secondaryText };
-  return { foreground: colors.secondaryText, background: colors.raisedSurface };
+  return {
+    foreground: colors.secondaryText,
+    background: colors.raisedSurface,
+    border: colors.border,
+  };
 }
 
 export function Button({

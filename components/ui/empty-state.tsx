@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { BORDER_WIDTH, radii, spacing } from '@/constants/layout';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Button, type ButtonProps } from './button';
@@ -29,10 +30,17 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const isShortScreen = useIsShortScreen();
 
   return (
-    <View style={[styles.container, { borderColor: colors.dashedBorder }]}>
-      <IconTile icon={icon} tone={tone} size={96} />
+    <View
+      style={[
+        styles.container,
+        isShortScreen && styles.compact,
+        { borderColor: colors.dashedBorder },
+      ]}
+    >
+      <IconTile icon={icon} tone={tone} size={isShortScreen ? 56 : 96} />
       <View style={styles.texts}>
         <Text role="heading" variant="heading" isCentered>
           {title}
@@ -59,6 +67,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: 40,
   },
+  compact: { gap: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.lg },
   texts: { alignSelf: 'stretch', gap: spacing.xs },
   action: { maxWidth: '100%', paddingHorizontal: spacing.lg },
 });

@@ -30,7 +30,7 @@ export function Skeleton({ width, height = 14, radius = 7, style }: SkeletonProp
 
   return (
     <View
-      style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, style]}
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.skeleton }, style]}
     />
   );
 }

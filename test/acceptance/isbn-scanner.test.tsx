@@ -34,7 +34,7 @@ it('keeps scanning after a barcode that is not an ISBN', async () => {
 
 it('starts the camera only after the permission is granted', async () => {
   const phone = await openScanner('undetermined');
-  await phone.screen.findByText('Does the library have it?');
+  await phone.screen.findByText('Find it by its barcode');
   expect(phone.screen.queryByTestId('barcode-camera')).toBeNull();
 
   await phone.press('Turn on the camera');

@@ -97,7 +97,7 @@ defineScene(
 
 defineScene('scanner/failed', { permissions: { camera: 'undetermined' } }, async (phone) => {
   await phone.press('Scan an ISBN');
-  await phone.waitForText('Does the library have it?');
+  await phone.waitForText('Find it by its barcode');
   await phone.capture('scanner/permission');
 
   await phone.press('Turn on the camera');

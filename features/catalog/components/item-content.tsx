@@ -15,7 +15,7 @@ import type { ItemDetail } from '@/lib/api-types.generated';
 
 import { ChipSection } from './chip-section';
 import { ExpandableSection } from './expandable-section';
-import { ItemFacts } from './item-facts';
+import { ItemFacts, PublicationDetails } from './item-facts';
 import { ItemHero } from './item-hero';
 
 const COLLAPSED_COPY_COUNT = 3;
@@ -69,14 +69,14 @@ export function ItemContent({ item, notice }: ItemContentProps): ReactElement {
     <>
       <ItemHero item={item} />
       {notice}
-      <ItemFacts facts={{ Year: item.year, 'Call number': item.callNumber, ISBN: item.isbn }} />
+      <ItemFacts item={item} />
       <CopyList item={item} />
       <ChipSection title="Subjects">
         {item.subjects.map((subject) => (
           <Chip key={subject} label={subject} onPress={() => openSearch(subject, 'subject')} />
         ))}
       </ChipSection>
-      <ItemFacts facts={{ Publisher: item.publisher, Edition: item.edition }} />
+      <PublicationDetails item={item} />
     </>
   );
 }

@@ -1,34 +1,67 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/layout';
+import type { ItemDetail } from '@/lib/api-types.generated';
 
-type ItemFactsProps = { facts: Record<string, string | number | null> };
+type FactProps = { label: string; value: string | number | null; style?: StyleProp<ViewStyle> };
 
-/** A card of labelled values. Omits each fact without a value, and itself if none has one. */
-export function ItemFacts({ facts }: ItemFactsProps): ReactElement | null {
-  const knownFacts = Object.entries(facts).filter(([, value]) => value);
-  if (knownFacts.length === 0) return null;
+function Fact({ label, value, style }: FactProps): ReactElement | null {
+  if (!value) return null;
+
+  return (
+    <View accessible style={[styles.fact, style]}>
+      <Text variant="eyebrow" color="secondaryText" isCentered>
+        {label}
+      </Text>
+      <Text variant="label" isCentered selectable>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function ItemFacts({ item }: { item: ItemDetail }): ReactElement | null {
+  const { year, callNumber, isbn } = item;
+  if (!year && !callNumber && !isbn) return null;
 
   return (
     <Card style={styles.card}>
-      {knownFacts.map(([label, value]) => (
-        <View key={label} accessible style={styles.fact}>
-          <Text variant="eyebrow" color="secondaryText" isCentered>
-            {label}
-          </Text>
-          <Text variant="bodyStrong" isCentered selectable>
-            {value}
-          </Text>
-        </View>
-      ))}
+      <Fact label="Year" value={year} />
+      <Fact label="Call number" value={callNumber} style={styles.callNumber} />
+      <Fact label="ISBN" value={isbn} />
     </Card>
   );
 }
 
+export function PublicationDetails({ item }: { item: ItemDetail }): ReactElement | null {
+  const { publisher, edition } = item;
+  if (!publisher && !edition) return null;
+
+  return (
+    <>
+      <SectionHeader title="Publication" />
+      <RowGroup>
+        {publisher ? <ListRow title="Publisher" subtitle={publisher} /> : null}
+        {edition ? <ListRow title="Edition" subtitle={edition} /> : null}
+      </RowGroup>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: 12 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    gap: spacing.sm,
+    paddingHorizontal: 18,
+  },
   fact: { maxWidth: '100%', gap: spacing.xxs },
+  // A long call number wraps within its column instead of pushing the ISBN to a second row.
+  callNumber: { flexGrow: 1, flexBasis: 110 },
 });

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
 import { useOpenSearch } from '@/features/catalog/hooks/use-open-search';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import type { ItemDetail } from '@/lib/api-types.generated';
 import { splitTitle } from '@/utils/titles';
 
@@ -13,6 +14,7 @@ const COLLAPSED_AUTHOR_COUNT = 2;
 
 export function ItemHero({ item }: { item: ItemDetail }): ReactElement {
   const openSearch = useOpenSearch();
+  const isShortScreen = useIsShortScreen();
   const [isAuthorListExpanded, setIsAuthorListExpanded] = useState(false);
   const { mainTitle, subtitle } = splitTitle(item.title);
   const authors = [...new Set([...item.authors, ...item.originalAuthors])];
@@ -24,7 +26,7 @@ export function ItemHero({ item }: { item: ItemDetail }): ReactElement {
         itemId={item.id}
         title={item.originalTitle ?? item.title}
         author={item.originalAuthors[0] ?? item.authors[0]}
-        size="large"
+        size={isShortScreen ? 'medium' : 'large'}
       />
       <View style={styles.titles}>
         <Text role="heading" variant="heading" isCentered selectable>
