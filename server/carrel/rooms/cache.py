@@ -55,6 +55,11 @@ class RoomCache:
         if grid := self._grids.get(room_id):
             grid.invalidate()
 
+    async def aclose(self) -> None:
+        """Let running loads finish, so that none opens a connection after the pool has closed."""
+        for value in [self._room_list, *self._grids.values()]:
+            await value.wait_until_idle()
+
     async def _load_room_list(self, now: datetime) -> bytes:
         async with self._context.session_factory() as session:
             rooms = await list_rooms(session, now, self._context.settings.library_time_zone)

@@ -42,6 +42,10 @@ class CachedValue(Generic[ValueT]):
     def invalidate(self) -> None:
         self._is_invalidated = True
 
+    async def wait_until_idle(self) -> None:
+        if self._task:
+            await asyncio.wait([self._task])
+
     def _is_fresh(self) -> bool:
         # Deadlines follow the injected clock, which can jump.
         clock_change = abs((self._clock.now() - self._loaded_for).total_seconds())

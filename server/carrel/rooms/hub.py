@@ -2,7 +2,7 @@
 
 from collections import Counter
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import aclosing, asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.requests import HTTPConnection
@@ -45,7 +45,10 @@ class SeatHub:
 async def run_seat_hub(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     hub = app.state.seat_hub = SeatHub(context)
-    async with listen_for_room_changes(context.settings.database_url, hub.handle_room_change):
+    async with (
+        aclosing(hub.cache),
+        listen_for_room_changes(context.settings.database_url, hub.handle_room_change),
+    ):
         yield
 
 

@@ -1,14 +1,15 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Request, Response, WebSocket, status
+from fastapi import APIRouter, Depends, Query, Request, Response, WebSocket
 from sqlmodel import col, select
 
-from carrel.auth.dependencies import BearerDep, get_member_id
+from carrel.auth.dependencies import get_member_id
 from carrel.core.dependencies import NowDep, SessionDep, SettingsDep
 from carrel.core.schemas import EntityId
 from carrel.models.room import Beacon
 from carrel.rooms import occupancy, queries
 from carrel.rooms.hub import get_seat_hub, run_seat_hub
+from carrel.rooms.polling import STAMP_HEADER, build_grid_response
 from carrel.rooms.schemas import (
     BeaconResponse,
     OccupancyResponse,
@@ -19,7 +20,6 @@ from carrel.rooms.schemas import (
 )
 from carrel.rooms.websocket import serve_seat_updates
 
-STAMP_HEADER = "X-Seat-Stamp"
 MAX_SEAT_IDS = 20
 REQUIRE_MEMBER = [Depends(get_member_id)]
 
@@ -28,21 +28,17 @@ router = APIRouter(tags=["rooms"], lifespan=run_seat_hub)
 
 @router.get(
     "/rooms/{room_id}/seats",
+    dependencies=REQUIRE_MEMBER,
     response_model=list[SeatResponse],
     responses={
         200: {"headers": {STAMP_HEADER: {"schema": {"type": "integer"}}}},
         304: {"description": "The grid still matches `If-None-Match`."},
     },
 )
-async def list_room_seats(request: Request, room_id: EntityId, bearer: BearerDep) -> Response:
+async def list_room_seats(request: Request, room_id: EntityId) -> Response:
     """List seats by position, then unplaced ones by label."""
-    # Called directly: on the busiest route, one more dependency is a sixth of the work.
-    await get_member_id(request, bearer)
-    grid = await get_seat_hub(request).cache.get_grid(room_id)
-    headers = {STAMP_HEADER: str(grid.stamp), "ETag": grid.etag, "Cache-Control": "no-cache"}
-    if request.headers.get("If-None-Match") == grid.etag:
-        return Response(status_code=status.HTTP_304_NOT_MODIFIED, headers=headers)
-    return Response(grid.body, headers=headers, media_type="application/json")
+    # SeatPollMiddleware answers ordinary requests for this path before they get here.
+    return await build_grid_response(request, room_id)
 
 
 @router.get("/rooms", dependencies=REQUIRE_MEMBER, response_model=list[RoomResponse])
