@@ -12,7 +12,7 @@ from carrel.assignments.deadlines import end_assignments_past_deadline
 from carrel.assignments.rules import STEP_OUT_DURATION
 from carrel.core.settings import Settings
 from carrel.models.assignment import AssignmentState, SeatAssignment, is_assignment_open
-from carrel.models.room import Room
+from carrel.models.room import Beacon, Room
 from carrel.rooms.changes import announce_room_change
 from carrel.rooms.hours import ASSIGNMENT_DURATION, OpeningState, calculate_opening_state
 from carrel.rooms.occupancy import MIN_DAY_COUNT, summarize_occupancy
@@ -25,6 +25,8 @@ OCCUPIED_SHARES = (0.45, 0.85, 0.6)
 AWAY_SHARE = 0.08
 # Each past day repeats these (start hour, end hour, percentage of seats) in every room.
 PAST_VISITS = ((8, 13, 15), (10, 15, 22), (12, 18, 26), (14, 20, 34), (16, 22, 18))
+# Scales those percentages, from Monday to Sunday.
+WEEKDAY_FACTORS = (0.9, 1.0, 0.95, 0.85, 0.7, 0.45, 0.6)
 
 INSERT_PAST_ASSIGNMENTS = text("""
     INSERT INTO seat_assignments
@@ -53,7 +55,8 @@ async def seed_past_assignments(session: AsyncSession, now: datetime, settings: 
     for day in days:
         # Successive visits take successive ranges of seats, so overlapping ones share none.
         seat_offset = 0
-        for start_hour, end_hour, percentage in PAST_VISITS:
+        for start_hour, end_hour, base_percentage in PAST_VISITS:
+            percentage = round(base_percentage * WEEKDAY_FACTORS[day.weekday()])
             start_time = datetime.combine(day, time(start_hour), time_zone).astimezone(UTC)
             end_time = start_time + timedelta(hours=end_hour - start_hour)
             visits.append((start_time, end_time, percentage, seat_offset % 100))
@@ -91,6 +94,7 @@ async def occupy_seats(
     """Seat idle background members, as far as there are any, as if they had come over 3 h."""
     busy_ids = set(await session.exec(select(SeatAssignment.member_id).where(is_assignment_open())))
     idle_ids = [id_ for id_ in await get_background_member_ids(session) if id_ not in busy_ids]
+    beacon_ids = (await session.exec(select(Beacon.id).where(Beacon.room_id == room_id))).all()
     random = Random(room_id)
     assignments = []
     for seat_id, member_id in zip(seat_ids, idle_ids, strict=False):
@@ -101,6 +105,7 @@ async def occupy_seats(
             {
                 "member_id": member_id,
                 "seat_id": seat_id,
+                "beacon_id": beacon_ids[seat_id % len(beacon_ids)] if beacon_ids else None,
                 "state": AssignmentState.AWAY if is_away else AssignmentState.ACTIVE,
                 "started_at": started_at,
                 "ends_at": opening.cap_at_closing(started_at + ASSIGNMENT_DURATION),
