@@ -1,5 +1,6 @@
 """The API process: `uvicorn carrel.main:create_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 from importlib.metadata import version
@@ -23,12 +24,14 @@ from carrel.core.settings import Settings, load_settings
 from carrel.holds.router import router as holds_router
 from carrel.library_system.factory import create_library_system
 from carrel.loans.router import router as loans_router
-from carrel.rooms.router import STAMP_HEADER
+from carrel.rooms.polling import STAMP_HEADER, SeatPollMiddleware
 from carrel.rooms.router import router as rooms_router
 from carrel.system.router import router as system_router
 
 # The app stops waiting after 10 s, so a slower statement only blocks a connection.
 STATEMENT_TIMEOUT_MS = 9000
+# At the default of 700, thousands of open sockets cause collector pauses of up to 1 s.
+GC_THRESHOLD = 50_000
 
 # Routes are matched in order, so the most frequent ones come first.
 ROUTERS = [
@@ -52,6 +55,7 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
     settings = settings or load_settings()
     clock = clock or SystemClock()
     configure_logging()
+    gc.set_threshold(GC_THRESHOLD)
     app = FastAPI(
         title="Carrel",
         version=version("carrel"),
@@ -69,6 +73,7 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
     mount_back_office(app)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(SeatPollMiddleware)
     app.add_middleware(ServerTimeMiddleware, clock=clock)
     if settings.cors_allowed_origins:
         app.add_middleware(

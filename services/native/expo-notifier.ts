@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import * as Notifications from 'expo-notifications';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Clock } from '@/services/clock';
 import type { Notice, NoticeTarget, Notifier } from '@/services/notifier';

@@ -51,9 +51,11 @@ class RateLimiter:
         self._local_counter = FixedWindowRateLimiter(MemoryStorage())
         self._redis_retry_at = 0.0
 
-    async def count_attempt(self, limit: RateLimit, key: str) -> None:
-        """Count one attempt for `key`; raise `RateLimitedError` if it exceeds `limit`."""
-        if not await self._call(lambda counter: counter.hit(limit.rate, limit.name, key)):
+    async def count_attempt(self, limit: RateLimit, key: str, cost: int = 1) -> None:
+        """Count `cost` attempts for `key`; raise `RateLimitedError` if it exceeds `limit`."""
+        if not await self._call(
+            lambda counter: counter.hit(limit.rate, limit.name, key, cost=cost)
+        ):
             raise await self._build_error(limit, key)
 
     async def check_limit(self, limit: RateLimit, key: str) -> None:

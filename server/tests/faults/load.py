@@ -49,6 +49,11 @@ class Load:
 
         await wait_until(has_enough_outcomes)
 
+    async def assert_consistent(self, allowed_outcomes):
+        assert set(self.outcome_counts) <= allowed_outcomes, self.outcome_counts
+        assert self.double_booked_seat_ids == [], self.double_booked_seat_ids
+        assert (lost_ids := await self.find_lost_writes()) == [], lost_ids
+
     async def find_lost_writes(self):
         """Return the ids of acknowledged bookings and releases that the database lacks."""
         async with self._context.session_factory() as session:

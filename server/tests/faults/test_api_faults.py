@@ -17,12 +17,6 @@ async def base_url(environment):
         yield base_url
 
 
-async def assert_consistent(load, allowed_outcomes):
-    assert set(load.outcome_counts) <= allowed_outcomes
-    assert load.double_booked_seat_ids == []
-    assert await load.find_lost_writes() == []
-
-
 async def test_api_answers_503_and_recovers_when_postgresql_crashes(
     context, postgres, base_url, beacon_key
 ):
@@ -33,7 +27,7 @@ async def test_api_answers_503_and_recovers_when_postgresql_crashes(
         await postgres.start()
         await load.wait_for_bookings()
 
-    await assert_consistent(load, {BOOKED, TAKEN, UNAVAILABLE})
+    await load.assert_consistent({BOOKED, TAKEN, UNAVAILABLE})
 
 
 async def test_booking_and_search_continue_without_redis(context, redis, base_url, beacon_key):
@@ -44,7 +38,7 @@ async def test_booking_and_search_continue_without_redis(context, redis, base_ur
         redis.start()
         await load.wait_for_bookings()
 
-    await assert_consistent(load, {BOOKED, TAKEN})
+    await load.assert_consistent({BOOKED, TAKEN})
 
 
 async def test_booking_continues_when_one_api_process_is_killed(
@@ -58,7 +52,7 @@ async def test_booking_continues_when_one_api_process_is_killed(
         kill_process_group(second_process)
         await load.wait_for_bookings(30)
 
-    await assert_consistent(load, {BOOKED, TAKEN, CONNECTION_FAILURE})
+    await load.assert_consistent({BOOKED, TAKEN, CONNECTION_FAILURE})
 
 
 async def test_seats_continue_while_sign_ins_wait_for_a_hung_library_system(
@@ -77,4 +71,4 @@ async def test_seats_continue_while_sign_ins_wait_for_a_hung_library_system(
         await load.wait_for_bookings()
 
     assert {response.status_code for response in responses} == {UNAVAILABLE}
-    await assert_consistent(load, {BOOKED, TAKEN})
+    await load.assert_consistent({BOOKED, TAKEN})
