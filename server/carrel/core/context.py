@@ -1,8 +1,10 @@
 """The resources that one API process, task or command works with."""
 
-from collections.abc import AsyncIterator
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
+from typing import TypeVar
 
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -10,6 +12,8 @@ from carrel.core.clock import Clock, SystemClock
 from carrel.core.database import SessionFactory, create_database_engine, create_session_factory
 from carrel.core.rate_limit import RateLimiter
 from carrel.core.settings import Settings, load_settings
+
+ResultT = TypeVar("ResultT")
 
 
 @dataclass(frozen=True)
@@ -45,3 +49,13 @@ async def open_job_context() -> AsyncIterator[AppContext]:
         yield context
     finally:
         await context.aclose()
+
+
+def run_job(job: Callable[[AppContext], Awaitable[ResultT]]) -> ResultT:
+    """Run a Celery task or a command in its own event loop, with settings from the environment."""
+
+    async def run_in_context() -> ResultT:
+        async with open_job_context() as context:
+            return await job(context)
+
+    return asyncio.run(run_in_context())
