@@ -1,9 +1,9 @@
-"""Turns the text of a search into one `tsquery` per ranking tier."""
+"""Turns the text of a search into ranking tiers."""
 
 import re
 import unicodedata
-from dataclasses import dataclass
 from enum import StrEnum
+from typing import NamedTuple
 
 from carrel.catalog.lexemes import (
     AUTHOR_WORD,
@@ -37,32 +37,44 @@ SIBILANT_ENDINGS = ("s", "x", "z", "ch", "sh", "o")
 ISBN_PATTERN = re.compile(r"(?:isbn(?:1[03])?)?(\d{9}[\dx]|97[89]\d{10})", re.ASCII)
 
 
-@dataclass(frozen=True)
-class SearchQuery:
-    """`tiers` are in rank order. Each contains the ones before it, so the last is the result."""
+class Term(NamedTuple):
+    """Matches a record that has any of `lexemes`, or a lexeme that begins with any of `prefixes`."""
 
-    tiers: tuple[str, ...]
-
-    @property
-    def match(self) -> str:
-        return self.tiers[-1]
+    lexemes: tuple[str, ...] = ()
+    prefixes: tuple[str, ...] = ()
 
 
-def parse_query(text: str, field: SearchField) -> SearchQuery | None:
-    """Return None if `text` contains nothing that `field` can match."""
+# Matches a record that matches all of its terms.
+Tier = tuple[Term, ...]
+
+
+def format_tsquery(tier: Tier) -> str:
+    alternatives = ([*term.lexemes, *(f"{prefix}:*" for prefix in term.prefixes)] for term in tier)
+    return " & ".join(f"({' | '.join(lexemes)})" for lexemes in alternatives)
+
+
+def parse_query(text: str, field: SearchField) -> list[Tier]:
+    """Return the tiers in rank order, or none if `text` has nothing that `field` can match.
+
+    Each tier contains the ones before it, so the last is the whole result.
+    """
     if field in (SearchField.ALL, SearchField.ISBN) and (isbn := parse_isbn(text)):
-        return SearchQuery((build_isbn_lexeme(isbn),))
+        return [(Term(lexemes=(build_isbn_lexeme(isbn),)),)]
     words = split_words(fold_text(text))
     if field is SearchField.ISBN or not words:
-        return None
+        return []
 
     fields = WORD_FIELDS[field]
-    tiers = []
+    tiers: list[Tier] = []
     if TITLE_WORD in fields:
-        title = build_title_lexeme(words)
-        tiers += [title, f"{title}:*", match_words(words, (TITLE_WORD,))]
+        title = (build_title_lexeme(words),)
+        tiers += [
+            (Term(lexemes=title),),
+            (Term(prefixes=title),),
+            match_words(words, (TITLE_WORD,)),
+        ]
     tiers += [match_words(words, fields), match_unfinished_words(words, fields)]
-    return SearchQuery(tuple(dict.fromkeys(tiers)))
+    return list(dict.fromkeys(tiers))
 
 
 def parse_isbn(text: str) -> str | None:
@@ -71,34 +83,39 @@ def parse_isbn(text: str) -> str | None:
     return match[1] if match else None
 
 
-def match_words(words: list[str], fields: tuple[str, ...]) -> str:
-    terms = [
-        term for word in words for term in (split_bigrams(word) if is_unsegmented(word) else [word])
+def match_words(words: list[str], fields: tuple[str, ...]) -> Tier:
+    tokens = [
+        token
+        for word in words
+        for token in (split_bigrams(word) if is_unsegmented(word) else [word])
     ]
-    return " & ".join(match_term(term, fields) for term in dict.fromkeys(terms))
+    return tuple(Term(list_lexemes(token, fields)) for token in dict.fromkeys(tokens))
 
 
-def match_term(term: str, fields: tuple[str, ...], *, is_prefix: bool = False) -> str:
-    lexemes = [f"{field}{term}:*" for field in fields] if is_prefix else []
-    for field in fields:
-        # Names have no plural: Williams is not William.
-        forms = [term] if field == AUTHOR_WORD else list_word_forms(term)
-        lexemes += [field + form for form in forms if not (is_prefix and form.startswith(term))]
-    return f"({' | '.join(lexemes)})"
-
-
-def match_unfinished_words(words: list[str], fields: tuple[str, ...]) -> str:
+def match_unfinished_words(words: list[str], fields: tuple[str, ...]) -> Tier:
     """Match `words` with the last one taken as the beginning of a word."""
     *finished_words, last_word = words
     if is_unsegmented(last_word):
         return match_words(words, fields)
     if len(last_word) >= MIN_STEM_LENGTH and last_word not in UNSELECTIVE_PREFIXES:
-        prefix = match_term(last_word, fields, is_prefix=True)
-        return f"{match_words(finished_words, fields)} & {prefix}" if finished_words else prefix
-    if finished_words and len(last_word) > 1 and TITLE_WORD in fields:
+        prefixes = tuple(field + last_word for field in fields)
+    elif finished_words and len(last_word) > 1 and TITLE_WORD in fields:
         # An unselective prefix still completes the beginning of a title: "data st".
-        return f"{match_words(words, fields)} | {build_title_lexeme(words).removesuffix('_')}:*"
-    return match_words(words, fields)
+        prefixes = (build_title_lexeme(words).removesuffix("_"),)
+    else:
+        return match_words(words, fields)
+    lexemes = [
+        lexeme for lexeme in list_lexemes(last_word, fields) if not lexeme.startswith(prefixes)
+    ]
+    return (*match_words(finished_words, fields), Term(tuple(lexemes), prefixes))
+
+
+def list_lexemes(word: str, fields: tuple[str, ...]) -> tuple[str, ...]:
+    forms = list_word_forms(word)
+    # Names have no plural: Williams is not William.
+    return tuple(
+        field + form for field in fields for form in ([word] if field == AUTHOR_WORD else forms)
+    )
 
 
 def list_word_forms(word: str) -> list[str]:

@@ -4,8 +4,9 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from carrel.catalog.items import list_summaries
+from carrel.catalog.matches import Ranking
 from carrel.catalog.query import SearchField, parse_query
-from carrel.catalog.ranking import MAX_COUNTED_MATCHES, Ranking, rank_matches
+from carrel.catalog.ranking import MAX_COUNTED_MATCHES, rank_matches
 from carrel.catalog.schemas import SearchResults
 from carrel.catalog.spelling import list_corrections
 from carrel.catalog.text import fold_text, split_words
@@ -42,10 +43,10 @@ async def search_catalog(
 async def rank_text(
     connection: AsyncConnection, text: str, field: SearchField, limit: int, available_only: bool
 ) -> Ranking:
-    query = parse_query(text, field)
-    if query is None:
+    tiers = parse_query(text, field)
+    if not tiers:
         return Ranking([], 0)
-    return await rank_matches(connection, query, limit, available_only=available_only)
+    return await rank_matches(connection, tiers, limit, available_only=available_only)
 
 
 async def suggest_query(
@@ -54,7 +55,7 @@ async def suggest_query(
     """Return the correction of `text` with the most matches, or None if none has any."""
     suggestion, best_count = None, 0
     for correction in await list_corrections(connection, split_words(fold_text(text))):
-        ranking = await rank_text(connection, correction, field, 0, available_only)
+        ranking = await rank_text(connection, correction, field, 1, available_only)
         if ranking.match_count > best_count:
             suggestion, best_count = correction, ranking.match_count
     return suggestion
