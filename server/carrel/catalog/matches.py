@@ -92,7 +92,7 @@ class MatchReader:
         return int(result.scalar_one())
 
     async def scan_newest(self, tier: Tier, limit: int, scan_rows: int) -> list[int] | None:
-        """Return the newest `limit` matches, or None if the newest `scan_rows` records lack them."""
+        """Return the newest `limit` matches, or None if `scan_rows` records have fewer."""
         item_ids: list[int] | None = await self.connection.scalar(
             build_newest_statement(self.available_only),
             {

@@ -38,7 +38,7 @@ ISBN_PATTERN = re.compile(r"(?:isbn(?:1[03])?)?(\d{9}[\dx]|97[89]\d{10})", re.AS
 
 
 class Term(NamedTuple):
-    """Matches a record that has any of `lexemes`, or a lexeme that begins with any of `prefixes`."""
+    """Matches a record with any of `lexemes`, or with a lexeme that has any of `prefixes`."""
 
     lexemes: tuple[str, ...] = ()
     prefixes: tuple[str, ...] = ()

@@ -1,8 +1,10 @@
 """Writes catalog imports in batches, for both MARC and CSV."""
 
 import asyncio
-from collections.abc import Awaitable, Callable, Iterator
+from collections.abc import Callable, Coroutine, Iterator
 from dataclasses import dataclass, field
+from itertools import chain, islice
+from typing import TypeVar
 
 from sqlalchemy import exists, or_
 from sqlmodel import col, select
@@ -18,6 +20,10 @@ from carrel.models.loan import Loan, is_loan_open
 from carrel.models.predicates import is_any_of
 
 BATCH_SIZE = 1000
+# Entries read between two turns of the event loop, in which the write sends its next statement.
+YIELD_INTERVAL = 10
+
+EntryT = TypeVar("EntryT")
 
 
 @dataclass
@@ -28,17 +34,25 @@ class CatalogBatch:
 
 
 async def process_batches(
-    batches: Iterator[CatalogBatch], write: Callable[[CatalogBatch], Awaitable[None]]
+    entries: Iterator[EntryT],
+    add_entry: Callable[[CatalogBatch, EntryT], None],
+    write: Callable[[CatalogBatch], Coroutine[None, None, None]],
 ) -> None:
-    """Read the next batch in a thread while PostgreSQL writes the current one."""
-    batch = next(batches, None)
-    while batch:
-        next_batch = asyncio.create_task(asyncio.to_thread(next, batches, None))
-        try:
-            await write(batch)
-        finally:
-            # Even after a failure, the thread must finish before the file is closed.
-            batch = await next_batch
+    """Fill the next batch while PostgreSQL writes the current one."""
+    write_task = None
+    try:
+        for first_entry in entries:
+            batch = CatalogBatch()
+            for index, entry in enumerate(chain([first_entry], islice(entries, BATCH_SIZE - 1))):
+                add_entry(batch, entry)
+                if index % YIELD_INTERVAL == 0:
+                    await asyncio.sleep(0)
+            if write_task:
+                await write_task
+            write_task = asyncio.create_task(write(batch))
+    finally:
+        if write_task:
+            await write_task
 
 
 async def write_batch(job: ImportJob, batch: CatalogBatch) -> None:

@@ -1,6 +1,5 @@
 """`carrel import KIND FILE`."""
 
-import asyncio
 from pathlib import Path
 from typing import Annotated
 
@@ -8,7 +7,7 @@ import typer
 from rich.console import Console
 from rich.progress import Progress
 
-from carrel.core.context import open_job_context
+from carrel.core.context import run_job
 from carrel.imports.marc.holdings import CopyField, parse_copy_field
 from carrel.imports.options import DEFAULT_ENCODING, DateOrder, ImportKind, ImportOptions
 from carrel.imports.result import ImportIssue, ImportResult
@@ -90,7 +89,7 @@ def import_loans(
 
 
 def import_file(kind: ImportKind, path: Path, options: ImportOptions) -> None:
-    result = asyncio.run(import_with_progress(kind, path, options))
+    result = import_with_progress(kind, path, options)
     print_issues("Warning", result.warnings, result.warning_count, result.position_label)
     print_issues("Error", result.errors, result.error_count, result.position_label)
     for name, counts in result.counts.items():
@@ -104,9 +103,7 @@ def import_file(kind: ImportKind, path: Path, options: ImportOptions) -> None:
         raise typer.Exit(1)
 
 
-async def import_with_progress(
-    kind: ImportKind, path: Path, options: ImportOptions
-) -> ImportResult:
+def import_with_progress(kind: ImportKind, path: Path, options: ImportOptions) -> ImportResult:
     console = Console(stderr=True)
     with Progress(console=console, transient=True, disable=not console.is_terminal) as progress:
         task_id = progress.add_task(f"Importing {kind}", total=1)
@@ -114,8 +111,7 @@ async def import_with_progress(
         async def show_progress(fraction: float) -> None:
             progress.update(task_id, completed=fraction)
 
-        async with open_job_context() as context:
-            return await run_import(context, kind, path, options, show_progress)
+        return run_job(lambda context: run_import(context, kind, path, options, show_progress))
 
 
 def print_issues(severity: str, issues: list[ImportIssue], count: int, position_label: str) -> None:

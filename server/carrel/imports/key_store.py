@@ -5,9 +5,8 @@ import sqlite3
 
 class KeyStore:
     def __init__(self) -> None:
-        # An empty name opens a temporary file, which SQLite deletes on close. Batches are read
-        # by one worker thread at a time.
-        self._connection = sqlite3.connect("", check_same_thread=False)
+        # An empty name opens a temporary file, which SQLite deletes on close.
+        self._connection = sqlite3.connect("")
         self._connection.execute(
             "CREATE TABLE entries (kind, key, value, PRIMARY KEY (kind, key)) WITHOUT ROWID"
         )

@@ -1,9 +1,8 @@
 """The catalog as CSV: one row per copy. A record's first row describes it."""
 
-from collections.abc import Iterator
 from contextlib import closing
 from dataclasses import replace
-from itertools import islice
+from functools import partial
 from typing import Annotated, ClassVar
 
 from pydantic import Field
@@ -17,7 +16,7 @@ from carrel.catalog.records import (
     format_generated_barcode,
 )
 from carrel.catalog.text import fold_text
-from carrel.imports.catalog_batch import BATCH_SIZE, CatalogBatch, process_batches, write_batch
+from carrel.imports.catalog_batch import CatalogBatch, process_batches, write_batch
 from carrel.imports.csv.cells import Identifier, Integer, Isbns, Name, Values
 from carrel.imports.csv.rows import Row, read_rows
 from carrel.imports.job import ImportJob
@@ -54,33 +53,31 @@ async def import_catalog(job: ImportJob) -> None:
         await job.report_progress()
 
     with closing(KeyStore()) as keys:
-        await process_batches(read_batches(job, keys), write)
+        await process_batches(read_rows(job, CatalogRow), partial(add_row, job, keys), write)
 
 
-def read_batches(job: ImportJob, keys: KeyStore) -> Iterator[CatalogBatch]:
-    rows = read_rows(job, CatalogRow)
-    while entries := list(islice(rows, BATCH_SIZE)):
-        batch = CatalogBatch()
-        for row_number, row in entries:
-            title = fold_text(row.title)
-            first_title = keys.add("record", row.record_id, title)
-            if first_title is None:
-                batch.records.append(build_record(row))
-            elif first_title != title:
-                message = f'An earlier row gives the record "{row.record_id}" another title'
-                job.result.add_error(message, row_number, "title")
+def add_row(
+    job: ImportJob, keys: KeyStore, batch: CatalogBatch, entry: tuple[int, CatalogRow]
+) -> None:
+    row_number, row = entry
+    title = fold_text(row.title)
+    first_title = keys.add("record", row.record_id, title)
+    if first_title is None:
+        batch.records.append(build_record(row))
+    elif first_title != title:
+        message = f'An earlier row gives the record "{row.record_id}" another title'
+        job.result.add_error(message, row_number, "title")
 
-            if row.barcode is None and not row.location:
-                continue
-            barcode = row.barcode or generate_barcode(keys, row.record_id)
-            description = repr((row.record_id, row.location))
-            first_description = keys.add("barcode", barcode, description)
-            if first_description is None:
-                batch.copies.append(CopyRecord(row.record_id, barcode, location=row.location))
-            elif first_description != description:
-                message = f'An earlier row has another copy with the barcode "{barcode}"'
-                job.result.add_error(message, row_number, "barcode")
-        yield batch
+    if row.barcode is None and not row.location:
+        return
+    barcode = row.barcode or generate_barcode(keys, row.record_id)
+    description = repr((row.record_id, row.location))
+    first_description = keys.add("barcode", barcode, description)
+    if first_description is None:
+        batch.copies.append(CopyRecord(row.record_id, barcode, location=row.location))
+    elif first_description != description:
+        message = f'An earlier row has another copy with the barcode "{barcode}"'
+        job.result.add_error(message, row_number, "barcode")
 
 
 def generate_barcode(keys: KeyStore, record_id: str) -> str:

@@ -1,7 +1,7 @@
 """Reads display text from MARC fields."""
 
 import re
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 
 from pymarc import Field, Record
 
@@ -60,7 +60,7 @@ def format_parts(field: Field, separators: Mapping[str, str]) -> str:
     return text
 
 
-def format_first(fields: list[Field], codes: str) -> str:
+def format_first(fields: Iterable[Field], codes: str) -> str:
     """Return the text of the first of `fields` that has any."""
     for field in fields:
         if text := format_subfields(field, codes):

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from pymarc import Field
 
 from carrel.catalog.records import CopyRecord, format_generated_barcode
-from carrel.imports.marc.fields import FieldsByTag, get_control_value, join_subfields, list_fields
+from carrel.imports.marc.fields import FieldsByTag, get_control_value, join_subfields
 from carrel.imports.text import clean_text
 from carrel.models.catalog import CopyStatus
 
@@ -25,6 +25,7 @@ class CopyField:
 
 STANDARD_COPY_FIELD = CopyField("852", barcode="p", location="bc", call_number="khim")
 KOHA_COPY_FIELD = CopyField("952", barcode="p", location="bc", call_number="o")
+HOLDINGS_TAGS = ("001", "999", STANDARD_COPY_FIELD.tag, KOHA_COPY_FIELD.tag)
 
 
 def parse_copy_field(text: str) -> CopyField:
@@ -36,7 +37,7 @@ def parse_copy_field(text: str) -> CopyField:
 
 def find_koha_id(fields: FieldsByTag) -> str | None:
     """Koha's 999 has only the subfields c and d. Other systems use 999 for copies."""
-    for field in list_fields(fields, "999"):
+    for field in fields.get("999", ()):
         if all(code in "cd" for code, _ in field.subfields):
             return join_subfields(field, "c") or None
     return None
@@ -48,14 +49,15 @@ def find_record_id(fields: FieldsByTag) -> str:
 
 def detect_copy_field(fields: FieldsByTag) -> CopyField:
     """Tag 952 is local, so it holds copies only if it has a barcode or the record is Koha's."""
-    candidates = list_fields(fields, KOHA_COPY_FIELD.tag)
-    has_barcode = any(KOHA_COPY_FIELD.barcode in field for field in candidates)
-    is_koha = has_barcode or (candidates and find_koha_id(fields))
+    candidates = fields.get(KOHA_COPY_FIELD.tag)
+    is_koha = candidates and (
+        any(KOHA_COPY_FIELD.barcode in field for field in candidates) or find_koha_id(fields)
+    )
     return KOHA_COPY_FIELD if is_koha else STANDARD_COPY_FIELD
 
 
 def find_call_number(fields: FieldsByTag, copy_field: CopyField) -> str:
-    for field in list_fields(fields, copy_field.tag):
+    for field in fields.get(copy_field.tag, ()):
         if call_number := join_subfields(field, copy_field.call_number):
             return call_number
     return ""
@@ -63,7 +65,7 @@ def find_call_number(fields: FieldsByTag, copy_field: CopyField) -> str:
 
 def list_copies(fields: FieldsByTag, copy_field: CopyField, record_id: str) -> list[CopyRecord]:
     copies = []
-    for number, field in enumerate(list_fields(fields, copy_field.tag), start=1):
+    for number, field in enumerate(fields.get(copy_field.tag, ()), start=1):
         barcode = clean_text(field.get(copy_field.barcode) or "")
         location = join_subfields(field, copy_field.location, ", ")
         status = get_koha_status(field) if copy_field is KOHA_COPY_FIELD else CopyStatus.AVAILABLE

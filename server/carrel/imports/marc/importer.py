@@ -4,25 +4,26 @@ from collections import Counter
 from collections.abc import Iterator
 from contextlib import closing
 from hashlib import sha256
-from itertools import islice
 
 from pymarc import Record
 
 from carrel.catalog.records import CatalogRecord, CopyRecord
 from carrel.catalog.text import fold_text
-from carrel.imports.catalog_batch import BATCH_SIZE, CatalogBatch, process_batches, write_batch
+from carrel.imports.catalog_batch import CatalogBatch, process_batches, write_batch
 from carrel.imports.errors import InvalidFileError, InvalidRecordError
 from carrel.imports.job import ImportJob
 from carrel.imports.key_store import KeyStore
 from carrel.imports.marc.fields import group_fields
 from carrel.imports.marc.holdings import (
+    HOLDINGS_TAGS,
+    STANDARD_COPY_FIELD,
     detect_copy_field,
     find_call_number,
     find_record_id,
     list_copies,
 )
-from carrel.imports.marc.mapping import map_fields
-from carrel.imports.marc.reader import read_marc21, read_marcxml
+from carrel.imports.marc.mapping import MAPPED_TAGS, map_fields
+from carrel.imports.marc.reader import ReadResult, read_marc21, read_marcxml
 from carrel.imports.source import FileFormat
 from carrel.imports.text import MAX_KEY_LENGTH
 
@@ -45,15 +46,27 @@ async def import_marc(job: ImportJob) -> None:
         await job.report_progress()
 
     with closing(KeyStore()) as keys:
-        await process_batches(MarcBatchReader(job, keys).read_batches(), write)
+        builder = MarcBatchBuilder(job, keys)
+        await process_batches(read_entries(job), builder.add_entry, write)
+    if builder.position == 0:
+        raise InvalidFileError("The file has no MARC records")
+    for note, count in builder.note_counts.items():
+        job.result.add_warning(f"{note}: {count:,}")
+
+
+def read_entries(job: ImportJob) -> Iterator[ReadResult]:
+    if job.source.format is FileFormat.MARCXML:
+        return read_marcxml(job.source.stream)
+    copy_field = job.options.copy_field or STANDARD_COPY_FIELD
+    return read_marc21(job.source.stream, {*MAPPED_TAGS, *HOLDINGS_TAGS, copy_field.tag})
 
 
 def hash_values(*values: object) -> str:
     return sha256(repr(values).encode()).hexdigest()[:16]
 
 
-class MarcBatchReader:
-    """Turns a file into batches in which no record id or barcode of the file occurs twice."""
+class MarcBatchBuilder:
+    """Fills batches so that no record id or barcode of the file occurs twice."""
 
     def __init__(self, job: ImportJob, keys: KeyStore) -> None:
         self.job = job
@@ -61,36 +74,22 @@ class MarcBatchReader:
         self.position = 0
         self.note_counts: Counter[str] = Counter()
 
-    def read_batches(self) -> Iterator[CatalogBatch]:
-        read = read_marcxml if self.job.source.format is FileFormat.MARCXML else read_marc21
-        entries = read(self.job.source.stream)
-        while True:
-            batch = CatalogBatch()
-            start_position = self.position
-            for entry in islice(entries, BATCH_SIZE):
-                self.position += 1
-                try:
-                    self.add_entry(batch, entry)
-                except InvalidRecordError as error:
-                    self.job.result.add_error(str(error), self.position)
-            if self.position == start_position:
-                break
-            yield batch
+    def add_entry(self, batch: CatalogBatch, entry: ReadResult) -> None:
+        self.position += 1
+        try:
+            if isinstance(entry, InvalidRecordError):
+                raise entry
+            self.add_record(batch, entry)
+        except InvalidRecordError as error:
+            self.job.result.add_error(str(error), self.position)
 
-        if self.position == 0:
-            raise InvalidFileError("The file has no MARC records")
-        for note, count in self.note_counts.items():
-            self.job.result.add_warning(f"{note}: {count:,}")
-
-    def add_entry(self, batch: CatalogBatch, entry: Record | InvalidRecordError) -> None:
-        if isinstance(entry, InvalidRecordError):
-            raise entry
-        if entry.leader[6] in NON_BIBLIOGRAPHIC_TYPES:
+    def add_record(self, batch: CatalogBatch, marc_record: Record) -> None:
+        if marc_record.leader[6] in NON_BIBLIOGRAPHIC_TYPES:
             self.note_counts[SKIPPED_NOTE] += 1
             return
-        fields = group_fields(entry)
+        fields = group_fields(marc_record)
         record_id = find_record_id(fields)
-        if entry.leader[5] == DELETED_STATUS:
+        if marc_record.leader[5] == DELETED_STATUS:
             self.note_counts[DELETED_NOTE] += 1
             batch.deleted_record_ids.append(record_id)
             return

@@ -24,6 +24,14 @@ OTHER_TITLE_TAGS = ("130", "240", "246", "490", "740")
 CALL_NUMBER_TAGS = ("090", "099", "050", "092", "082", "086")
 ORIGINAL_SCRIPT_TAG = "880"
 UNLINKED = ""
+# Every tag that this module reads. The reader skips the others.
+MAPPED_TAGS = (
+    *("008", "020", "245", "250", "260", "264", ORIGINAL_SCRIPT_TAG),
+    *AUTHOR_TAGS,
+    *SUBJECT_TAGS,
+    *OTHER_TITLE_TAGS,
+    *CALL_NUMBER_TAGS,
+)
 
 TITLE_SEPARATORS = (
     {"a": "; ", "b": SUBTITLE_SEPARATOR} | dict.fromkeys("np", ". ") | dict.fromkeys("fgks", ", ")
@@ -43,44 +51,51 @@ def map_record(record: Record, record_id: str) -> CatalogRecord:
 
 
 def map_fields(fields: FieldsByTag, record_id: str) -> CatalogRecord:
-    originals = group_original_fields(fields)
-    original_title = format_title(originals)
-    title = format_title(fields) or original_title
-    if not title:
-        raise InvalidRecordError("The record has no title (field 245)")
-    imprints = [field for field in list_fields(fields, "264") if field.indicator2 == "1"]
+    imprints = [field for field in fields.get("264", ()) if field.indicator2 == "1"]
     imprints += list_fields(fields, "260", "264")
-    other_titles = [
-        *list_fields(fields, *OTHER_TITLE_TAGS),
-        *list_fields(originals, *OTHER_TITLE_TAGS, UNLINKED),
-    ]
-    return CatalogRecord(
+    record = CatalogRecord(
         record_id=record_id,
-        title=title,
+        title=format_title(fields),
         authors=list_authors(fields),
         year=find_year(fields, imprints),
         isbns=list_isbns(fields),
         call_number=format_first(list_fields(fields, *CALL_NUMBER_TAGS), "ab"),
         subjects=list_subjects(fields),
-        edition=format_first(list_fields(fields, "250"), "a") or None,
+        edition=format_first(fields.get("250", ()), "a") or None,
         publisher=format_first(imprints, "b") or None,
-        original_title=original_title if original_title not in ("", title) else None,
-        original_authors=list_authors(originals),
-        other_titles=[format_subfields(field, "abnp") for field in other_titles],
-        other_subjects=list_subjects(originals),
+        other_titles=list_other_titles(list_fields(fields, *OTHER_TITLE_TAGS)),
     )
+    if ORIGINAL_SCRIPT_TAG in fields:
+        add_original_script(record, group_original_fields(fields))
+    if not record.title:
+        raise InvalidRecordError("The record has no title (field 245)")
+    return record
+
+
+def add_original_script(record: CatalogRecord, originals: FieldsByTag) -> None:
+    title = format_title(originals)
+    record.title = record.title or title
+    record.original_title = title if title not in ("", record.title) else None
+    record.original_authors = list_authors(originals)
+    record.other_subjects = list_subjects(originals)
+    other_titles = list_other_titles(list_fields(originals, *OTHER_TITLE_TAGS, UNLINKED))
+    record.other_titles = [*record.other_titles, *other_titles]
 
 
 def group_original_fields(fields: FieldsByTag) -> FieldsByTag:
     """Group the original-script fields by the tag that their subfield 6 links to."""
     originals: dict[str, list[Field]] = {}
-    for field in list_fields(fields, ORIGINAL_SCRIPT_TAG):
+    for field in fields[ORIGINAL_SCRIPT_TAG]:
         originals.setdefault((field.get("6") or UNLINKED)[:3], []).append(field)
     return originals
 
 
 def format_title(fields: FieldsByTag) -> str:
     return format_parts(fields["245"][0], TITLE_SEPARATORS) if "245" in fields else ""
+
+
+def list_other_titles(fields: list[Field]) -> list[str]:
+    return [format_subfields(field, "abnp") for field in fields]
 
 
 def list_authors(fields: FieldsByTag) -> list[str]:
@@ -95,7 +110,7 @@ def list_subjects(fields: FieldsByTag) -> list[str]:
 
 def list_isbns(fields: FieldsByTag) -> list[str]:
     """Check digits are not verified: a misprinted ISBN is still the one on the book."""
-    values = [value for field in list_fields(fields, "020") for value in field.get_subfields("a")]
+    values = [value for field in fields.get("020", ()) for value in field.get_subfields("a")]
     return list_unique(ISBN_PATTERN.findall(" ".join(values).replace("-", "").upper()))
 
 

@@ -5,12 +5,12 @@ ones after it. pymarc's own readers stop at the first wrong length or XML syntax
 """
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from io import BufferedIOBase
 
 from lxml import etree
 from pymarc import Field, Indicators, Leader, Record, Subfield
-from pymarc.exceptions import PymarcException
+from pymarc.exceptions import PymarcException, TruncatedRecord
 
 from carrel.imports.errors import InvalidFileError, InvalidRecordError
 
@@ -19,6 +19,7 @@ MAX_RECORD_BYTES = 10 * 1024 * 1024
 LEADER_LENGTH = 24
 
 RECORD_TERMINATOR_PATTERN = re.compile(b"\x1d")
+DIRECTORY_ENTRY_PATTERN = re.compile(b".{12}", re.DOTALL)
 ESCAPE = b"\x1b"
 # What Latin-1 text looks like when read as MARC-8: an unassigned byte, or é as a caron on a
 # character that never has one.
@@ -33,13 +34,14 @@ XML_RECORD_END_PATTERN = re.compile(rb"</(?:[\w.-]+:)?record\s*>")
 ReadResult = Record | InvalidRecordError
 
 
-def read_marc21(file: BufferedIOBase) -> Iterator[ReadResult]:
-    """Yield each record, or the error that it has."""
+def read_marc21(file: BufferedIOBase, tags: Iterable[str]) -> Iterator[ReadResult]:
+    """Yield each record, or the error that it has. Decoding only `tags` halves the time."""
+    encoded_tags = {tag.encode() for tag in tags}
     for chunk in split_stream(file, RECORD_TERMINATOR_PATTERN):
         # Some systems write a newline between records, or pad the file.
         if data := chunk.lstrip(b"\r\n \x00\x1a"):
             try:
-                yield parse_marc21(data + b"\x1d")
+                yield parse_marc21(data + b"\x1d", encoded_tags)
             except InvalidRecordError as error:
                 yield error
 
@@ -67,24 +69,33 @@ def split_stream(file: BufferedIOBase, separator: re.Pattern[bytes]) -> Iterator
     yield remainder
 
 
-def parse_marc21(data: bytes) -> Record:
-    # Leader/20-23 is a constant that some systems fill with other bytes.
-    data = data[:20] + b"4500" + data[LEADER_LENGTH:]
-    is_utf8 = has_utf8_encoding(data)
+def parse_marc21(data: bytes, tags: set[bytes]) -> Record:
+    """Give pymarc a leader with the true encoding, and a directory that lists only `tags`."""
     try:
-        return Record(data[:9] + (b"a" if is_utf8 else b" ") + data[10:], hide_utf8_warnings=True)
+        length, base_address = int(data[:5]), int(data[12:17])
+        if len(data) < length:
+            raise TruncatedRecord
+        entries = DIRECTORY_ENTRY_PATTERN.findall(data, LEADER_LENGTH, base_address - 1)
+        directory = b"".join([entry for entry in entries if entry[:3] in tags])
+        content = data[base_address - 1 :]
+        leader = b"00000%b%b22%05d   4500" % (
+            data[5:9],
+            b"a" if has_utf8_encoding(content, data[9:10]) else b" ",
+            LEADER_LENGTH + len(directory) + 1,
+        )
+        return Record(leader + directory + content, hide_utf8_warnings=True)
     except (PymarcException, ValueError, IndexError) as error:
         raise InvalidRecordError("The record is damaged or incomplete") from error
 
 
-def has_utf8_encoding(data: bytes) -> bool:
+def has_utf8_encoding(data: bytes, encoding_flag: bytes) -> bool:
     """Choose between UTF-8 and MARC-8 by the bytes, because Leader/09 is often wrong."""
     if data.isascii():
         return ESCAPE not in data
     try:
         data.decode()
     except UnicodeDecodeError as error:
-        if data[9:10] == b"a":
+        if encoding_flag == b"a":
             raise InvalidRecordError("The leader says UTF-8, but the text is not UTF-8") from error
         if ESCAPE not in data and INVALID_MARC8_PATTERN.search(data):
             raise InvalidRecordError("The text is neither MARC-8 nor UTF-8") from error
