@@ -2,7 +2,8 @@ import { defineConfig } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const METRO_URL = 'http://localhost:8081';
+const METRO_PORT = process.env.RCT_METRO_PORT ?? '8081';
+const METRO_URL = `http://localhost:${METRO_PORT}`;
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
@@ -39,7 +40,7 @@ export default defineConfig({
   },
   globalSetup: './test/support/browser/build-web-bundle.ts',
   webServer: {
-    command: 'npx expo start dev --dev-client --localhost --port 8081',
+    command: `npx expo start dev --dev-client --localhost --port ${METRO_PORT}`,
     url: `${METRO_URL}/status`,
     reuseExistingServer: true,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },

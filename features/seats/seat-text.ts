@@ -56,7 +56,7 @@ export function describeMoveOffer(
   timeZone: string,
 ): string {
   if (nextClosingAt && Date.parse(nextClosingAt) < Date.parse(endsAt)) {
-    return `Yours until ${formatTime(nextClosingAt, timeZone)}, when this room closes · frees ${seatLabel}`;
+    return `From ${seatLabel} · yours until ${formatTime(nextClosingAt, timeZone)}, when this room closes`;
   }
-  return `Still yours until ${formatTime(endsAt, timeZone)} · frees ${seatLabel}`;
+  return `From ${seatLabel} · yours until ${formatTime(endsAt, timeZone)}`;
 }

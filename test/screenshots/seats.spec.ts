@@ -196,7 +196,7 @@ defineScene('seat-sheet/move', INSIDE, async (phone) => {
   }
   await phone.press('Back');
   await phone.press(/^Home/);
-  await phone.waitForText(/^In use until/);
+  await phone.waitForText(/In use until/);
   await phone.capture('assignment/favorites');
   await phone.press(/^Book seat/);
   await phone.waitForText(/is yours until/);

@@ -42,7 +42,7 @@ describe('offers', () => {
     const room = buildRoom({ nextClosingAt: '2027-03-10T12:00:00Z' });
 
     expect(describeMoveOffer(buildAssignment(), room, 'UTC')).toMatch(
-      /^Yours until 12:00, when this room closes/,
+      /yours until 12:00, when this room closes/,
     );
   });
 });

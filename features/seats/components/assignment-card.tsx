@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { ProgressRing } from '@/components/ui/progress-ring';
@@ -21,6 +21,9 @@ import { formatDuration, formatDurationInWords } from '@/utils/durations';
 
 import { AssignmentActions } from './assignment-actions';
 
+/** Below this width, the headline fits on one line only with a smaller ring and tighter letters. */
+const NARROW_SCREEN_WIDTH = 360;
+const NARROW_RING_SIZE = 84;
 const COUNTDOWN_INTERVAL_MS = 5_000;
 /** Notices a release by staff or from another phone. */
 const ASSIGNMENT_POLL_INTERVAL_MS = 60_000;
@@ -52,6 +55,7 @@ function getNote(
 
 export function AssignmentCard({ assignment }: { assignment: AssignmentResponse }): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const now = useNow(COUNTDOWN_INTERVAL_MS);
   const status = getAssignmentStatus(assignment, now, useLibraryTimeZone());
   const { phase, headline, remainingMs, countdownCaption } = status;
@@ -81,7 +85,7 @@ export function AssignmentCard({ assignment }: { assignment: AssignmentResponse 
         style={styles.summary}
       >
         <View style={styles.texts}>
-          <Text variant="eyebrow" style={styles.secondaryText}>
+          <Text variant="eyebrow" style={[styles.secondaryText, isNarrow && styles.tightLetters]}>
             {headline}
           </Text>
           <Text variant="display" style={styles.text}>
@@ -91,7 +95,11 @@ export function AssignmentCard({ assignment }: { assignment: AssignmentResponse 
             {assignment.roomName}
           </Text>
         </View>
-        <ProgressRing fraction={status.remainingFraction} color={ring}>
+        <ProgressRing
+          fraction={status.remainingFraction}
+          color={ring}
+          size={isNarrow ? NARROW_RING_SIZE : undefined}
+        >
           <Text
             variant="cardTitle"
             hasTabularDigits
@@ -126,5 +134,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   text: { color: fixedColors.onGradient },
   secondaryText: { color: fixedColors.onGradientSecondary },
+  tightLetters: { letterSpacing: 0 },
   note: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

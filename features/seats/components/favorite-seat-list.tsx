@@ -12,6 +12,7 @@ import { useLibraryTimeZone } from '@/hooks/use-library-time-zone';
 import { usePresence } from '@/hooks/use-presence';
 import type { SeatDetailResponse } from '@/lib/api-types.generated';
 import { formatTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 
 const MAX_ROW_COUNT = 3;
 
@@ -32,14 +33,15 @@ export function FavoriteSeatList(): ReactElement | null {
 
   function renderRow(seat: SeatDetailResponse): ReactElement {
     const { id: seatId, label, roomId, roomName, bookingEndsAt } = seat;
-    const rowProps = { icon: 'star', tone: 'warning', title: `${label} · ${roomName}` } as const;
+    const rowProps = { icon: 'star', tone: 'warning', title: `Seat ${label}` } as const;
+    const state = bookingEndsAt ? describeSeatState(seat, timeZone) : 'Room closed';
 
     if (seat.state !== 'free' || !bookingEndsAt || !proof || blocker) {
       return (
         <ListRow
           key={seatId}
           {...rowProps}
-          subtitle={bookingEndsAt ? describeSeatState(seat, timeZone) : 'The room is closed'}
+          subtitle={joinDetails(roomName, state)}
           onPress={() => navigation.navigate('Room', { roomId })}
         />
       );
@@ -48,10 +50,11 @@ export function FavoriteSeatList(): ReactElement | null {
       <ListRow
         key={seatId}
         {...rowProps}
-        subtitle={`Free · yours until ${formatTime(bookingEndsAt, timeZone)}`}
+        subtitle={roomName}
         trailing={
           <Button
             label="Book"
+            caption={`until ${formatTime(bookingEndsAt, timeZone)}`}
             aria-label={`Book seat ${label}, ${roomName}`}
             size="small"
             isPending={booking.isPending && booking.variables.seatId === seatId}

@@ -3,7 +3,9 @@ import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BORDER_WIDTH, radii, spacing } from '@/constants/layout';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { BORDER_WIDTH, radii, SCREEN_GUTTER, spacing } from '@/constants/layout';
 import { matchesFilters, type SeatFilter } from '@/features/seats/seat-features';
 import { buildSeatLayout, calculateSeatSize, type LayoutRow } from '@/features/seats/seat-layout';
 import { useTheme } from '@/hooks/use-theme';
@@ -31,9 +33,10 @@ export function SeatGrid(props: SeatGridProps): ReactElement {
   const { seats, filters, favoriteSeatIds, ownSeatId, selectedSeatId, onSelect } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: screenWidth } = useWindowDimensions();
   const { width, height } = calculateSeatSize(seats, fontScale);
   const layout = useMemo(() => buildSeatLayout(seats, width), [seats, width]);
+  const isWiderThanScreen = layout.width + spacing.md > screenWidth - 2 * SCREEN_GUTTER;
 
   function renderRow({ item: row }: { item: LayoutRow }): ReactElement {
     const rowStyle = {
@@ -74,23 +77,34 @@ export function SeatGrid(props: SeatGridProps): ReactElement {
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.surface, borderColor: colors.border }]}>
-      {/* Absolute, so that the list takes the frame's height instead of setting it. */}
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        style={StyleSheet.absoluteFill}
-        contentContainerStyle={styles.fill}
-      >
-        <View style={[styles.fill, { width: layout.width + 2 * spacing.md }]}>
-          <FlashList
-            data={layout.rows}
-            keyExtractor={(row) => row.key}
-            renderItem={renderRow}
-            nestedScrollEnabled
-            contentContainerStyle={{ paddingTop: spacing.lg, paddingBottom: insets.bottom }}
-          />
+      {/* The frame's edge can fall on an aisle, and the room would then seem to end there. */}
+      {isWiderThanScreen && (
+        <View aria-hidden style={[styles.hint, { backgroundColor: colors.raisedSurface }]}>
+          <Icon name="swap-horizontal" size={14} color={colors.secondaryText} />
+          <Text variant="small" color="secondaryText" style={styles.hintText}>
+            Scroll sideways for more seats
+          </Text>
         </View>
-      </ScrollView>
+      )}
+      <View style={styles.fill}>
+        {/* Absolute, so that the list takes the frame's height instead of setting it. */}
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          style={StyleSheet.absoluteFill}
+          contentContainerStyle={styles.fill}
+        >
+          <View style={[styles.fill, { width: layout.width + 2 * spacing.md }]}>
+            <FlashList
+              data={layout.rows}
+              keyExtractor={(row) => row.key}
+              renderItem={renderRow}
+              nestedScrollEnabled
+              contentContainerStyle={{ paddingTop: spacing.lg, paddingBottom: insets.bottom }}
+            />
+          </View>
+        </ScrollView>
+      </View>
     </View>
   );
 }
@@ -106,6 +120,14 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
   },
   fill: { flexGrow: 1 },
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.xs,
+  },
+  hintText: { flexShrink: 1 },
   row: { alignSelf: 'center', gap: ROW_GAP },
   tables: { height: TABLE_HEIGHT },
   table: { position: 'absolute', height: TABLE_HEIGHT, borderRadius: radii.pill },
