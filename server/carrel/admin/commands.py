@@ -1,6 +1,5 @@
 """The commands that manage staff accounts."""
 
-import asyncio
 from collections.abc import Awaitable, Callable
 from typing import Annotated
 
@@ -8,7 +7,7 @@ import typer
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from carrel.admin import accounts
-from carrel.core.context import open_job_context
+from carrel.core.context import AppContext, run_job
 from carrel.core.errors import ApiError
 
 app = typer.Typer()
@@ -50,12 +49,12 @@ def remove_admin_user(username: str) -> None:
 
 
 def run_change(change: Callable[[AsyncSession], Awaitable[object]]) -> None:
-    async def run_in_transaction() -> None:
-        async with open_job_context() as context, context.session_factory.begin() as session:
+    async def run_in_transaction(context: AppContext) -> None:
+        async with context.session_factory.begin() as session:
             await change(session)
 
     try:
-        asyncio.run(run_in_transaction())
+        run_job(run_in_transaction)
     except ApiError as error:
         typer.echo(error.message, err=True)
         raise typer.Exit(1) from None

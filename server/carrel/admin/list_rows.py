@@ -1,7 +1,9 @@
 """Read-only classes mapped to joins, so that SQLAdmin pages and searches them in one query."""
 
-from sqlalchemy import select
-from sqlalchemy.orm import DeclarativeBase
+from typing import Any
+
+from sqlalchemy import Label, select
+from sqlalchemy.orm import DeclarativeBase, Mapped
 from sqlmodel import col
 
 from carrel.models.catalog import Copy
@@ -10,7 +12,8 @@ from carrel.models.loan import Loan, is_loan_open
 from carrel.models.member import Member
 from carrel.models.staff import StaffAction
 
-MEMBER_COLUMNS = (
+# Any: the columns have different types.
+MEMBER_COLUMNS: tuple[Mapped[Any] | Label[Any], ...] = (
     col(Member.id).label("member_id"),
     col(Member.name).label("member_name"),
     col(Member.library_id),

@@ -27,7 +27,8 @@ LOCKED_IDS_QUERY = text("""
 
 async def get_locked_upload_ids(session: AsyncSession) -> set[int]:
     """An upload that is RUNNING and not among these ids has lost its worker."""
-    return set(await session.scalars(LOCKED_IDS_QUERY, {"namespace": UPLOAD_LOCK_NAMESPACE}))
+    connection = await session.connection()
+    return set(await connection.scalars(LOCKED_IDS_QUERY, {"namespace": UPLOAD_LOCK_NAMESPACE}))
 
 
 async def try_lock_upload(session: AsyncSession, upload_id: int) -> bool:

@@ -27,10 +27,6 @@ def get_result(upload: Upload) -> ImportResult | None:
     return ImportResult.model_validate(upload.result) if upload.result else None
 
 
-def can_run_again(upload: Upload) -> bool:
-    return upload.storage_key is not None
-
-
 def derive_upload_state(upload: Upload, locked_ids: Collection[int], now: datetime) -> UploadState:
     if upload.status == UploadStatus.QUEUED:
         is_delayed = now - upload.queued_at >= QUEUE_WARNING_DELAY

@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+from contextlib import suppress
 from datetime import datetime, timedelta
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -45,13 +46,16 @@ def get_options(upload: Upload) -> ImportOptions:
 async def store_file(settings: Settings, file: UploadFile) -> UUID:
     """Copy `file` to UPLOAD_DIRECTORY and return its storage key."""
     storage_key = uuid4()
+    path = get_file_path(settings, storage_key)
     try:
         await aiofiles.os.makedirs(settings.upload_directory, mode=0o700, exist_ok=True)
-        async with aiofiles.open(get_file_path(settings, storage_key), "wb") as output:
+        async with aiofiles.open(path, "wb") as output:
             while chunk := await file.read(CHUNK_BYTES):
                 await output.write(chunk)
     except OSError as error:
         logger.error("Cannot write to UPLOAD_DIRECTORY: %s", error)
+        with suppress(OSError):
+            await aiofiles.os.remove(path)
         raise ServiceUnavailableError(
             "The server couldn't store the file. Ask IT to check its upload directory"
         ) from error

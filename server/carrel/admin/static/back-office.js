@@ -52,7 +52,7 @@ function setUpSeatSelection(form) {
     const selectedCount = checkboxes.filter((checkbox) => checkbox.checked).length;
     selectAll.checked = selectedCount === checkboxes.length;
     selectAll.indeterminate = selectedCount > 0 && !selectAll.checked;
-    for (const button of form.querySelectorAll('button')) button.disabled = selectedCount === 0;
+    document.getElementById('selection-count').textContent = selectedCount;
   }
 
   selectAll.addEventListener('change', () => {
@@ -74,5 +74,11 @@ document.addEventListener('htmx:after:request', ({ detail }) =>
   setConnectionWarning(detail.ctx.response.status >= 500),
 );
 document.getElementById('file')?.addEventListener('change', checkFileSize);
+// On a narrow screen the menu scrolls sideways.
+document
+  .querySelector('.menu [aria-current]')
+  ?.scrollIntoView({ block: 'nearest', inline: 'center' });
+// A scan then replaces the last search instead of adding to it.
+document.querySelector('[type="search"]')?.select();
 const seatForm = document.getElementById('select-all-seats')?.form;
 if (seatForm) setUpSeatSelection(seatForm);

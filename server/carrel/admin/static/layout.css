@@ -142,6 +142,9 @@
   gap: 0.75rem;
   margin-top: 0.5rem;
 }
+.section-title > a {
+  font-weight: 700;
+}
 .section-title h2:not(.panel-title) {
   font-size: 1.375rem;
 }
@@ -164,8 +167,8 @@
 .columns-even {
   grid-template-columns: repeat(2, minmax(0, 1fr));
 }
-.columns-thirds {
-  grid-template-columns: repeat(3, minmax(0, 1fr));
+.columns-auto {
+  grid-template-columns: repeat(auto-fit, minmax(280px, 1fr));
   align-items: stretch;
 }
 .columns-aside {
@@ -246,6 +249,9 @@
   .menu {
     display: flex;
     grid-area: 2 / 1 / 3 / 3;
+    padding-right: 2.5rem;
+    scroll-padding-inline: 2.5rem;
+    mask-image: linear-gradient(to left, transparent, black 3rem);
     overflow-x: auto;
   }
   .menu-link {

@@ -132,7 +132,12 @@
   color: var(--on-primary);
 }
 
-.legend {
+.seat-editor:has(.seat :checked) .when-unselected,
+.seat-editor:not(:has(.seat :checked)) .when-selected {
+  display: none;
+}
+
+.color-key {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
@@ -140,13 +145,13 @@
   color: var(--text-secondary);
   font-size: 0.8125rem;
 }
-.legend > span:not(.swatch) {
+.color-key > span:not(.swatch) {
   display: inline-flex;
   align-items: center;
   gap: 0.375rem;
   margin-right: 0.75rem;
 }
-.legend strong {
+.color-key strong {
   color: var(--text);
 }
 .swatch {
@@ -166,7 +171,7 @@
   width: 6rem;
 }
 .weekday .form-select {
-  width: 9.5rem;
+  width: 10.5rem;
 }
 .weekday .field-pair {
   width: 17.5rem;
@@ -177,9 +182,32 @@
   display: none;
 }
 
+.hour-bars {
+  display: flex;
+  flex: 1;
+  gap: 4px;
+  min-height: 150px;
+  text-align: center;
+}
+.hour-bars > div {
+  display: grid;
+  flex: 1 1 0;
+  grid-template-rows: 1fr 1.5rem;
+  align-items: end;
+  min-width: 0;
+}
+.hour-bars span {
+  min-height: 4px;
+  border-radius: 8px;
+  background: light-dark(#a3e3d8, #11506a);
+}
+.hour-bars .is-now span {
+  background: var(--primary);
+}
+
 .heatmap {
   width: 100%;
-  min-width: 820px;
+  min-width: 720px;
   table-layout: fixed;
   border-collapse: separate;
   border-spacing: 3px;

@@ -120,6 +120,9 @@ small b {
   font-weight: 700;
   box-shadow: none;
 }
+.btn:not(.btn-primary, .btn-danger, .btn-outline-danger) {
+  border-color: var(--control-border);
+}
 .btn-icon {
   flex: none;
   width: 44px;
@@ -163,7 +166,7 @@ small b {
   background: var(--raised);
   font-weight: 700;
 }
-.form-check-input {
+.form-check-input[type='checkbox'] {
   border-color: var(--control-border);
   border-radius: 6px;
 }

@@ -10,7 +10,7 @@
   {% for path in ["tabler/tabler.min.css", "tabler-icons/css/tabler-icons.min.css"] %}
   <link rel="stylesheet" href="{{ build_path(request, 'statics', path='vendor/' ~ path) }}">
   {% endfor %}
-  {% for path in ["theme.css", "layout.css", "components.css", "seats.css"] %}
+  {% for path in ["theme.css", "layout.css", "components.css", "controls.css", "seats.css"] %}
   <link rel="stylesheet" href="{{ build_path(request, 'assets', path=path) }}">
   {% endfor %}
   <script src="{{ build_path(request, 'assets', path='color-scheme.js') }}"></script>

@@ -46,7 +46,7 @@
     {{ forms.csrf(request) }}
     {% set is_edit = edited_beacon is not none %}
     <h2 class="panel-title m-0">{{ "Move a beacon" if is_edit else "Add a beacon" }}</h2>
-    {{ forms.field(form.uuid, readonly=is_edit, spellcheck="false") }}
+    {{ forms.field(form.uuid, class="uuid-field", readonly=is_edit, spellcheck="false") }}
     <div class="field-pair">{{ forms.field(form.major, readonly=is_edit) }}{{ forms.field(form.minor, readonly=is_edit) }}</div>
     {{ forms.field(form.zone, autofocus=is_edit) }}
     {{ forms.field(form.room_id) }}

@@ -60,5 +60,30 @@
   <div class="section-title"><h2>Reading rooms</h2><span class="live">Live · {{ get_local_now() | time }}</span></div>
   {{ rooms.room_cards(request, cards) }}
   {% endif %}
+
+  <div class="columns columns-auto">
+    {% if usual_occupancy %}
+    {% set peak = usual_occupancy.hours | max(attribute="occupancy") %}
+    {% set summary = "Usually busiest at %02d:00 on %ss" | format(peak.hour, weekday_names[usual_occupancy.weekday]) %}
+    <section class="panel stack">
+      <div class="section-title m-0"><h2 class="panel-title m-0">{{ summary }}</h2><a href="{{ build_view_path(request, 'show_occupancy') }}">Whole week</a></div>
+      <div class="hour-bars" aria-hidden="true">
+        {% for entry in usual_occupancy.hours %}
+        <div title="{{ (entry.occupancy * 100) | round | int }}% of seats" {% if entry.hour == get_local_now().hour %}class="is-now"{% endif %}>
+          <span style="height: {{ (entry.occupancy / (peak.occupancy or 1) * 100) | round | int }}%"></span><small>{{ "%02d" | format(entry.hour) if entry.hour is even }}</small>
+        </div>
+        {% endfor %}
+      </div>
+    </section>
+    {% endif %}
+    <section class="panel">
+      <div class="section-title mt-0 mb-2"><h2 class="panel-title m-0">Latest activity</h2><a href="{{ build_path(request, 'list', identity='log-entry') }}">Whole log</a></div>
+      {% for action in actions %}
+      <div class="entry"><div class="identity">{{ ui.avatar(action.username) }}<div>{{ action.description }}<small>{{ action.username }} · {{ action.created_at | instant }}</small></div></div></div>
+      {% else %}
+      {{ ui.empty("history", "No activity yet", "Changes that staff make appear here.") }}
+      {% endfor %}
+    </section>
+  </div>
 </div>
 {% endblock %}

@@ -23,20 +23,21 @@
       <h2>Busiest on {{ weekday_names[peak_weekday] }}s at {{ "%02d:00" | format(peak_hour) }}</h2>
       <small>{{ (peak_share * 100) | round | int }}% of seats are in use then.</small>
     </div>
-    <div class="legend" aria-hidden="true">0%{% for level in range(1, 6) %}<span class="swatch heat-{{ level }}"></span>{% endfor %}100%</div>
+    <div class="color-key" aria-hidden="true">0%{% for level in range(1, 6) %}<span class="swatch heat-{{ level }}"></span>{% endfor %}100%</div>
   </div>
   <div class="table-responsive" tabindex="0">
     <table class="heatmap" aria-label="Percent of seats in use, by weekday and hour">
-      <thead><tr><td></td>{% for hour in range(24) %}<th scope="col">{{ "%02d" | format(hour) }}</th>{% endfor %}</tr></thead>
+      <thead><tr><td></td>{% for hour in hours %}<th scope="col">{{ "%02d" | format(hour) }}</th>{% endfor %}</tr></thead>
       <tbody>
         {% for weekday in weekday_names %}
         <tr>
           <th scope="row">{{ weekday[:3] }}</th>
-          {% for share in shares.get(loop.index0, []) %}
-          {% set percent = (share * 100) | round | int %}
-          <td class="heat-{{ [(percent / 20) | round(0, 'ceil') | int, 5] | min }}" title="{{ weekday }} {{ '%02d:00' | format(loop.index0) }}: {{ percent }}%">{{ percent or "" }}</td>
+          {% set hourly_shares = shares.get(loop.index0) %}
+          {% for hour in hours if hourly_shares %}
+          {% set percent = (hourly_shares[hour] * 100) | round | int %}
+          <td class="heat-{{ [(percent / 20) | round(0, 'ceil') | int, 5] | min }}" title="{{ weekday }} {{ '%02d:00' | format(hour) }}: {{ percent }}%">{{ percent or "" }}</td>
           {% else %}
-          <td class="heat-0" colspan="24">No bookings on {{ weekday }}s yet</td>
+          <td class="heat-0" colspan="{{ hours | length }}">No bookings on {{ weekday }}s yet</td>
           {% endfor %}
         </tr>
         {% endfor %}

@@ -15,7 +15,7 @@ from carrel.admin.forms import ImportOptionsForm, UploadForm
 from carrel.admin.middleware import UPLOAD_PATH
 from carrel.admin.staff_request import StaffRequest, open_staff_request
 from carrel.admin.upload_runner import get_locked_upload_ids, try_lock_upload
-from carrel.admin.upload_state import can_run_again, derive_upload_state, get_result
+from carrel.admin.upload_state import derive_upload_state, get_result
 from carrel.core.errors import InvalidRequestError, NotFoundError
 from carrel.imports.csv.kinds import CSV_KINDS, build_csv_template
 from carrel.imports.options import ImportKind, ImportOptions
@@ -111,7 +111,7 @@ async def lock_idle_upload(staff: StaffRequest) -> Upload:
     if not await try_lock_upload(staff.session, staff.get_path_id("upload_id")):
         raise InvalidRequestError("This file is being processed. Wait until it has finished")
     upload = await get_upload(staff)
-    if not can_run_again(upload):
+    if upload.storage_key is None:
         raise InvalidRequestError("This file is no longer on the server. Upload it again")
     return upload
 
@@ -153,7 +153,7 @@ async def render_upload(staff: StaffRequest, form: ImportOptionsForm | None) -> 
         upload=upload,
         state=derive_upload_state(upload, await get_locked_upload_ids(staff.session), staff.now),
         is_preview=options.dry_run,
-        can_run=can_run_again(upload),
+        can_run=upload.storage_key is not None,
         result=get_result(upload),
         form=form,
     )

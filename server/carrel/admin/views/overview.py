@@ -13,7 +13,10 @@ from carrel.models.catalog import CatalogItem
 from carrel.models.hold import Hold, HoldStatus
 from carrel.models.loan import Loan, is_loan_open
 from carrel.models.room import Beacon
+from carrel.models.staff import StaffAction
+from carrel.rooms.occupancy import get_usual_occupancy
 
+RECENT_ACTION_COUNT = 3
 # The worker starts a sync every few minutes.
 MIRROR_WARNING_DELAY = timedelta(hours=1)
 
@@ -36,6 +39,9 @@ async def render_overview(request: Request) -> Response:
             select(select(Beacon).exists(), select(CatalogItem).exists())
         )
         has_beacons, has_catalog = existence.one()
+        actions = await session.exec(
+            select(StaffAction).order_by(col(StaffAction.id).desc()).limit(RECENT_ACTION_COUNT)
+        )
         mirror = await get_mirror_status(session)
         last_run_at = mirror.state.last_run_at if mirror else None
         return await staff.render(
@@ -46,6 +52,8 @@ async def render_overview(request: Request) -> Response:
             shelf_count=shelf_count.one(),
             has_beacons=has_beacons,
             has_catalog=has_catalog,
+            usual_occupancy=await get_usual_occupancy(session, staff.today),
+            actions=actions.all(),
             mirror=mirror,
             is_mirror_stalled=last_run_at and staff.now - last_run_at >= MIRROR_WARNING_DELAY,
         )

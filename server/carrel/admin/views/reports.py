@@ -30,12 +30,15 @@ class ReportsView(BaseView):
                 (share, weekday, hour)
                 for weekday, hourly_shares in shares.items()
                 for hour, share in enumerate(hourly_shares)
+                if share
             ]
+            used_hours = [hour for _, _, hour in cells]
             return await staff.render(
                 "reports.html",
                 rooms=await load_rooms(staff.session),
                 room_id=room_id,
                 shares=shares,
+                hours=range(min(used_hours, default=0), max(used_hours, default=0) + 1),
                 peak=max(cells, default=None),
                 week_count=occupancy.HISTORY_DURATION.days // 7,
             )

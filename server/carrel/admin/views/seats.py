@@ -1,4 +1,4 @@
-"""A room's layout: adds blocks of seats, and closes, reopens or deletes the selected ones."""
+"""A room's layout: adds blocks of seats, and changes or deletes the selected ones."""
 
 from sqladmin import BaseView, expose
 from starlette.requests import Request
@@ -9,10 +9,23 @@ from carrel.admin.forms import SeatBlockForm
 from carrel.admin.seat_layout import build_seat_layout
 from carrel.admin.staff_request import StaffRequest, open_staff_request
 from carrel.core.errors import InvalidRequestError
+from carrel.models.room import SeatFeature
 from carrel.rooms.queries import get_room, list_room_seats
-from carrel.rooms.seat_editing import SeatBlock, add_seat_block, delete_seats, set_seats_closed
+from carrel.rooms.seat_editing import (
+    SeatBlock,
+    SeatInput,
+    add_seat_block,
+    delete_seats,
+    save_seats,
+    set_seats_closed,
+)
 
-CHANGE_VERBS = {"close": "Closed", "reopen": "Reopened", "delete": "Deleted"}
+CHANGE_VERBS = {
+    "close": "Closed",
+    "reopen": "Reopened",
+    "delete": "Deleted",
+    "features": "Changed the features of",
+}
 MAX_LOGGED_LABELS = 8
 
 
@@ -61,6 +74,11 @@ async def change_selected_seats(staff: StaffRequest, room_id: int, change: str) 
     seat_ids = [seat.id for seat in seats]
     if change == "delete":
         await delete_seats(staff.session, room_id, seat_ids, staff.now)
+    elif change == "features":
+        submitted = staff.form_data.getlist("features")
+        features = [feature for feature in SeatFeature if feature in submitted]
+        inputs = [SeatInput(seat.label, seat.row, seat.column, features) for seat in seats]
+        await save_seats(staff.session, room_id, inputs)
     else:
         await set_seats_closed(staff.session, room_id, seat_ids, is_closed=change == "close")
     labels = format_labels([seat.label for seat in seats])

@@ -5,7 +5,7 @@
 {% block eyebrow %}Desk{% endblock %}
 {% block content %}
 {{ forms.scanner(request, form.library_id, "Library card", "id", "Continue", "Scan the card or its barcode in the app, or type the library ID and press Enter.") }}
-<div class="columns columns-thirds">
+<div class="columns columns-auto">
   {% for icon, title, detail in [
     ("id", "1. Scan the card", "The member's loans and ready holds appear."),
     ("barcode", "2. Scan each copy", "It is lent at once, and its due date shows."),

@@ -6,7 +6,7 @@
 {% macro run_button(mode, label, style="") %}
 {% if can_run %}
 <form method="post" action="{{ build_view_path(request, 'run_upload', upload_id=upload.id) }}">
-  {{ forms.csrf(request) }}<button class="btn {{ style }}" name="mode" value="{{ mode }}">{{ label }}</button>
+  {{ forms.csrf(request) }}<button id="run-button" class="btn {{ style }}" name="mode" value="{{ mode }}">{{ label }}</button>
 </form>
 {% endif %}
 {% endmacro %}
@@ -20,7 +20,7 @@
 {% set page_path = build_view_path(request, "show_upload", upload_id=upload.id) %}
 {% set is_pending = state in ("queued", "delayed", "running", "interrupted") %}
 {# Only a pending run polls, and the swap replaces the element, which ends the polling. #}
-<div id="run" class="stack" {% if is_pending %}hx-get="{{ page_path }}" hx-trigger="every 1s" hx-select="#run" hx-swap="outerHTML"{% endif %}>
+<div id="run" class="stack" {% if is_pending %}hx-get="{{ page_path }}" hx-trigger="every {{ '1s' if state in ('queued', 'running') else '5s' }}" hx-select="#run" hx-swap="outerHTML"{% endif %}>
   {% if state == "delayed" %}
   {% call ui.notice("warning", "The worker hasn't started on this yet", "It may be busy with another file. If it isn't, ask IT to check that it is running.") %}{{ run_button(mode, "Queue it again") }}{% endcall %}
   {% elif state == "interrupted" %}
@@ -35,7 +35,7 @@
   {% set skipped = "The import leaves out the records listed under Errors." if result.error_count else "Check the numbers, then import the file." %}
   {% call ui.notice("primary", "Preview: nothing has changed yet", skipped if can_run else "The file is no longer on the server. Upload it again to import it.", "eye") %}{{ run_button("import", "Import this file", "btn-primary") }}{% endcall %}
   {% elif state == "imported" %}
-  {{ ui.notice("warning" if result.error_count else "success", "Imported, except for the errors below" if result.error_count else "Imported", "Members see the changes in the app.") }}
+  {{ ui.notice("warning" if result.error_count else "success", "Imported, except for the errors below" if result.error_count else "Imported", "The changes apply at once.") }}
   {% endif %}
 
   {% if state in ("queued", "delayed", "running") %}
@@ -51,7 +51,7 @@
 
   {% if result %}
   {% if state != "rejected" %}
-  <div class="columns columns-even">
+  <div class="columns columns-auto">
     {% for name, counts in result.counts.items() %}
     <section class="panel" aria-label="{{ name | capitalize }}">
       <h2 class="panel-title">{{ name | capitalize }}</h2>

@@ -17,6 +17,15 @@
 </div>
 {% endmacro %}
 
+{% macro checkboxes(field, selected_values=()) %}
+<fieldset>
+  <legend class="form-label">{{ field.label.text }}</legend>
+  {% for value, label in field.choices %}
+  <label class="form-check"><input class="form-check-input" type="checkbox" name="{{ field.name }}" value="{{ value }}" {{ "checked" if value in selected_values }}{{ kwargs | xmlattr }}><span class="form-check-label">{{ label }}</span></label>
+  {% endfor %}
+</fieldset>
+{% endmacro %}
+
 {# The field is always empty, so that the next scan does not add to the last one. #}
 {% macro scanner(request, field, label, icon_name, button_label, hint, is_required=true) %}
 <form class="panel scanner" method="post">

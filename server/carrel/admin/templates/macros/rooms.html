@@ -61,7 +61,7 @@
 {% endmacro %}
 
 {% macro legend(seats) %}
-<div class="legend">
+<div class="color-key">
   {% for state, label in state_labels.items() %}
   <span><span class="swatch seat-{{ state }}"></span>{{ label }} <strong>{{ seats | selectattr("state", "eq", state) | list | length }}</strong></span>
   {% endfor %}

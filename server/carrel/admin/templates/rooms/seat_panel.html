@@ -22,7 +22,7 @@
   </dl>
   <form class="stack" method="post" action="{{ build_view_path(request, 'release_seat', room_id=room.id, assignment_id=assignment.id) }}?seat={{ seat.id }}">
     {{ forms.csrf(request) }}
-    {{ forms.field(release_form.note, placeholder="Left unattended for an hour") }}
+    {{ forms.field(release_form.note, autofocus=true, placeholder="Left unattended for an hour") }}
     <button class="btn btn-danger">Release seat</button>
   </form>
   {% elif seat.state == "closed" %}
