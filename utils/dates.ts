@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, format, parse, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 /** Epoch milliseconds, or an ISO 8601 instant. */
 export type Instant = number | string;
@@ -23,7 +25,8 @@ export function getCalendarDate(instant: Instant, timeZone: string): CalendarDat
     month: '2-digit',
     day: '2-digit',
   });
-  return format(parse(localDate, 'MM/dd/yyyy', 0), 'yyyy-MM-dd');
+  const [month, day, year] = localDate.split('/');
+  return `${year}-${month}-${day}`;
 }
 
 /** Negative when `date` is before `today`. */

@@ -24,7 +24,7 @@ export function ToastCard({ content, onDismiss }: ToastCardProps): ReactElement 
 
   return (
     <View style={styles.container}>
-      <Card style={styles.card}>
+      <Card borderTone={TOAST_ICONS[type].tone} style={styles.card}>
         <IconTile {...TOAST_ICONS[type]} size={38} />
         <Pressable role="alert" onPress={() => onDismiss()} style={styles.texts}>
           <Text variant="label">{title}</Text>

@@ -57,11 +57,9 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-around',
-    gap: spacing.sm,
-    paddingHorizontal: 18,
+    gap: spacing.md,
   },
-  fact: { maxWidth: '100%', gap: spacing.xxs },
+  fact: { flexGrow: 1, maxWidth: '100%', gap: spacing.xxs },
   // A long call number wraps within its column instead of pushing the ISBN to a second row.
-  callNumber: { flexGrow: 1, flexBasis: 110 },
+  callNumber: { flexGrow: 4, flexBasis: 110 },
 });
