@@ -22,8 +22,9 @@ from carrel.rooms.cache import create_stamp
 from carrel.rooms.changes import get_changed_room_ids
 from carrel.rooms.hub import get_seat_hub
 
-BOOKING_LIMIT = RateLimit("booking", RateLimitItemPerMinute(30))
-WRONG_BEACON_LIMIT = RateLimit("wrong-beacon", RateLimitItemPerMinute(10, 15))
+BOOKING_LIMIT = RateLimit("booking", RateLimitItemPerMinute(100, 15))
+# A wrong key counts as this many attempts. A limit of its own would cost a second Redis call.
+WRONG_BEACON_COST = 10
 
 
 class MemberRequest:
@@ -47,11 +48,10 @@ class MemberRequest:
         """Guard an action that takes a beacon key, so that keys cannot be guessed."""
         rate_limiter, key = self._context.rate_limiter, str(self.member_id)
         await rate_limiter.count_attempt(BOOKING_LIMIT, key)
-        await rate_limiter.check_limit(WRONG_BEACON_LIMIT, key)
         try:
             yield
         except UnknownBeaconError:
-            await rate_limiter.count_attempt(WRONG_BEACON_LIMIT, key)
+            await rate_limiter.count_attempt(BOOKING_LIMIT, key, cost=WRONG_BEACON_COST - 1)
             raise
 
     async def commit_and_respond(self, detail: AssignmentDetail) -> AssignmentResponse:

@@ -1,33 +1,31 @@
 """Scheduled work. Requests apply deadlines themselves, so a stopped worker breaks no rule."""
 
-import asyncio
-
 from celery import shared_task
 
 from carrel.assignments import deadlines
-from carrel.core.context import open_job_context
+from carrel.core.context import AppContext, run_job
 from carrel.rooms import occupancy
 
 
-async def run_deadline_job() -> None:
-    async with open_job_context() as context, context.session_factory.begin() as session:
+async def end_due_assignments(context: AppContext) -> None:
+    async with context.session_factory.begin() as session:
         await deadlines.end_assignments_past_deadline(
             session, context.clock.now(), context.settings.library_time_zone
         )
 
 
-async def run_history_job() -> None:
-    async with open_job_context() as context, context.session_factory.begin() as session:
-        now, settings = context.clock.now(), context.settings
+async def summarize_and_anonymize(context: AppContext) -> None:
+    now, settings = context.clock.now(), context.settings
+    async with context.session_factory.begin() as session:
         await occupancy.summarize_occupancy(session, now, settings.library_time_zone)
         await deadlines.anonymize_assignments(session, now, settings.assignment_retention_days)
 
 
 @shared_task(name="assignments.apply_deadlines")
 def apply_deadlines() -> None:
-    asyncio.run(run_deadline_job())
+    run_job(end_due_assignments)
 
 
 @shared_task(name="assignments.maintain_history")
 def maintain_history() -> None:
-    asyncio.run(run_history_job())
+    run_job(summarize_and_anonymize)

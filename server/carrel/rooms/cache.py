@@ -57,8 +57,9 @@ class RoomCache:
 
     async def aclose(self) -> None:
         """Let running loads finish, so that none opens a connection after the pool has closed."""
-        for value in [self._room_list, *self._grids.values()]:
-            await value.wait_until_idle()
+        await self._room_list.wait_until_idle()
+        for grid in list(self._grids.values()):
+            await grid.wait_until_idle()
 
     async def _load_room_list(self, now: datetime) -> bytes:
         async with self._context.session_factory() as session:

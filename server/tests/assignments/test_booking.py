@@ -3,7 +3,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from carrel.assignments.dependencies import BOOKING_LIMIT, WRONG_BEACON_LIMIT
+from carrel.assignments.dependencies import BOOKING_LIMIT, WRONG_BEACON_COST
 from carrel.core.enums import MemberStatus
 from carrel.models.room import Seat
 from tests.factories.rooms import (
@@ -132,7 +132,7 @@ async def test_beacon_of_another_room_counts(session, reader, seat):
 
 
 async def test_wrong_beacon_keys_block_even_the_right_one(reader, seat):
-    for _ in range(WRONG_BEACON_LIMIT.rate.amount):
+    for _ in range(BOOKING_LIMIT.rate.amount // WRONG_BEACON_COST):
         await reader.book_seat(seat, beaconKey=UNKNOWN_KEY)
 
     assert get_refusal(await reader.book_seat(seat)) == (429, "rate_limited")

@@ -2,7 +2,9 @@ from datetime import time
 
 import pytest
 
+from carrel.core.database import DatabaseConnectionError
 from carrel.models.room import DailyHours, SeatFeature
+from carrel.rooms import cache
 from tests.factories.rooms import BEACON_UUID, create_beacon, create_room, create_seat
 from tests.factories.seat_client import format_time, get_refusal, parse_time
 
@@ -134,6 +136,29 @@ async def test_empty_room_has_empty_grid(reader, room):
 
 async def test_unknown_room_is_not_found(reader):
     assert get_refusal(await reader.get("/rooms/999/seats")) == (404, "room_not_found")
+
+
+@pytest.mark.parametrize("room_id", ["0", "abc", "99999999999"])
+async def test_malformed_room_id_is_refused(reader, room_id):
+    assert get_refusal(await reader.get(f"/rooms/{room_id}/seats")) == (422, "invalid_request")
+
+
+async def test_grid_refuses_expired_token(clock, client, build_auth_headers, reader, room):
+    headers = build_auth_headers(reader.member)
+    clock.set_time(parse_time("11:00"))
+
+    response = await client.get(f"/rooms/{room.id}/seats", headers=headers)
+
+    assert get_refusal(response) == (401, "invalid_token")
+
+
+async def test_grid_is_unavailable_during_database_outage(monkeypatch, reader, room):
+    async def fail_to_connect(*arguments):
+        raise DatabaseConnectionError
+
+    monkeypatch.setattr(cache, "list_room_seats", fail_to_connect)
+
+    assert get_refusal(await reader.get(f"/rooms/{room.id}/seats")) == (503, "service_unavailable")
 
 
 async def test_given_seats_keep_order_and_skip_unknown_ids(session, holder, seat, room):
