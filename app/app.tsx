@@ -15,14 +15,16 @@ import { RootNavigator } from './navigation/root-navigator';
 import { useErrorToasts } from './use-error-toasts';
 import { useStartup } from './use-startup';
 
+function ThemedStatusBar(): ReactElement {
+  return <StatusBar style={useTheme().scheme === 'dark' ? 'light' : 'dark'} />;
+}
+
 function AppContent(): ReactElement {
-  const { scheme } = useTheme();
   useErrorToasts();
   useMemberSync();
 
   return (
     <>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <RootNavigator />
       <ToastHost />
     </>
@@ -38,6 +40,7 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement | null {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ThemeProvider appearance={appearance}>
+          <ThemedStatusBar />
           <RuntimeProvider runtime={runtime}>
             <ErrorBoundary runtime={runtime}>
               <AppContent />

@@ -16,7 +16,7 @@ export function CrashScreen({ onRestart }: { onRestart: () => void }): ReactElem
           Something went wrong
         </Text>
         <Text color="secondaryText" isCentered>
-          Carrel couldn’t show this screen. Your seat, loans and holds are not affected.
+          {"Carrel couldn't show this screen. Your seat, loans and holds are not affected."}
         </Text>
       </View>
     </ScrollScreen>

@@ -28,12 +28,14 @@ export function HomeHeader({ children }: { children: ReactNode }): ReactElement 
           {member ? member.name.split(' ')[0] : 'Carrel'}
         </Text>
       </View>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  titles: { flex: 1 },
+  // With large text, the actions move to their own line.
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  titles: { flexGrow: 1, flexBasis: 110 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });
