@@ -1,9 +1,8 @@
-import asyncio
 from contextlib import aclosing
 
 from celery import shared_task
 
-from carrel.core.context import open_job_context
+from carrel.core.context import AppContext, run_job
 from carrel.library_system.koha.api import KohaApi
 from carrel.library_system.koha.catalog import KohaCatalog
 from carrel.mirror import service
@@ -11,11 +10,10 @@ from carrel.mirror import service
 
 @shared_task(name="mirror.sync_catalog")
 def sync_catalog() -> None:
-    async def run_sync() -> None:
-        async with open_job_context() as context:
-            if context.settings.library_system_backend != "koha":
-                return
-            async with aclosing(KohaApi(context.settings)) as api:
-                await service.sync_catalog(context, KohaCatalog(api))
+    async def run_sync(context: AppContext) -> None:
+        if context.settings.library_system_backend != "koha":
+            return
+        async with aclosing(KohaApi(context.settings)) as api:
+            await service.sync_catalog(context, KohaCatalog(api))
 
-    asyncio.run(run_sync())
+    run_job(run_sync)
