@@ -43,6 +43,7 @@ def upgrade() -> None:
         ["search_vector"],
         unique=False,
         postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 128},
     )
     op.create_table(
         "members",
@@ -572,7 +573,10 @@ def downgrade() -> None:
     op.drop_table("mirror_queue")
     op.drop_table("members")
     op.drop_index(
-        "catalog_items_search_vector_idx", table_name="catalog_items", postgresql_using="gin"
+        "catalog_items_search_vector_idx",
+        table_name="catalog_items",
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 128},
     )
     op.drop_index("catalog_items_newest_first_idx", table_name="catalog_items")
     op.drop_table("catalog_items")
