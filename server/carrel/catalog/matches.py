@@ -1,4 +1,4 @@
-"""The SQL that reads matches, by scan or by index.
+"""The SQL that reads matches: by sample, by scan or by index.
 
 Each `tsquery` and limit is passed as a subquery, which hides its value from the planner. The plan
 is then the same for every search, and `ranking` chooses between the statements.
@@ -13,8 +13,9 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from carrel.catalog.query import Tier, format_tsquery
 
-# A scan starts only if a sample, sized to hold this many matches at break-even, holds half of them.
-SAMPLE_MATCH_COUNT = 4
+# A scan starts only if a trial scan, sized to find this many matches, finds half of them.
+TRIAL_MATCH_COUNT = 4
+MAX_SAMPLED_MATCHES = 500
 
 NEWEST_FIRST = "year DESC NULLS LAST, id"
 IS_AVAILABLE = "(SELECT true FROM copies WHERE item_id = item.id AND status = 'available' LIMIT 1)"
@@ -36,29 +37,33 @@ def build_filter(available_only: bool) -> str:
     return f"{is_match} AND {IS_AVAILABLE}" if available_only else is_match
 
 
-def build_scan(available_only: bool, order_by: str, row_limit: str, match_limit: str) -> str:
-    return f"""
-        ARRAY(
-            SELECT id FROM (
-                SELECT id, year, search_vector FROM catalog_items
-                {order_by} LIMIT {hide_parameter(row_limit)}
-            ) AS item
-            WHERE {build_filter(available_only)} {order_by} LIMIT {hide_parameter(match_limit)}
-        )
-    """
-
-
 @cache
-def build_count_statement(available_only: bool) -> TextClause:
-    return text(f"SELECT cardinality({build_scan(available_only, '', 'scan_rows', 'limit')})")
+def build_sample_statement(available_only: bool) -> TextClause:
+    # A ctid is (page, row).
+    return text(f"""
+        SELECT count(DISTINCT (ctid::text::point)[0]) FROM (
+            SELECT ctid FROM catalog_items AS item TABLESAMPLE SYSTEM (:percent) REPEATABLE (0)
+            WHERE {build_filter(available_only)} LIMIT {MAX_SAMPLED_MATCHES}
+        ) AS matches
+    """)
 
 
 @cache
 def build_newest_statement(available_only: bool) -> TextClause:
-    order_by = f"ORDER BY {NEWEST_FIRST}"
-    sample = build_scan(available_only, order_by, "sample_rows", "sample_limit")
-    scan = build_scan(available_only, order_by, "scan_rows", "limit")
-    return text(f"SELECT {scan} WHERE cardinality({sample}) = :sample_limit")
+    def build_scan(row_limit: str, match_limit: str) -> str:
+        return f"""ARRAY(
+            SELECT id FROM (
+                SELECT id, year, search_vector FROM catalog_items
+                ORDER BY {NEWEST_FIRST} LIMIT {hide_parameter(row_limit)}
+            ) AS item
+            WHERE {build_filter(available_only)}
+            ORDER BY {NEWEST_FIRST} LIMIT {hide_parameter(match_limit)}
+        )"""
+
+    return text(f"""
+        SELECT {build_scan("scan_rows", "limit")}
+        WHERE cardinality({build_scan("trial_rows", "trial_limit")}) = :trial_limit
+    """)
 
 
 @cache
@@ -83,11 +88,11 @@ class MatchReader:
     connection: AsyncConnection
     available_only: bool
 
-    async def count_by_scan(self, tier: Tier, limit: int, scan_rows: int) -> int:
-        """Count up to `limit` matches among `scan_rows` records, in storage order."""
+    async def count_sampled_pages(self, tier: Tier, percent: float) -> int:
+        """Count the pages that have a match, in a random `percent` of the table's pages."""
         result = await self.connection.execute(
-            build_count_statement(self.available_only),
-            {"match": format_tsquery(tier), "limit": limit, "scan_rows": scan_rows},
+            build_sample_statement(self.available_only),
+            {"match": format_tsquery(tier), "percent": percent},
         )
         return int(result.scalar_one())
 
@@ -99,8 +104,8 @@ class MatchReader:
                 "match": format_tsquery(tier),
                 "limit": limit,
                 "scan_rows": scan_rows,
-                "sample_limit": SAMPLE_MATCH_COUNT // 2,
-                "sample_rows": SAMPLE_MATCH_COUNT * scan_rows // limit,
+                "trial_limit": TRIAL_MATCH_COUNT // 2,
+                "trial_rows": TRIAL_MATCH_COUNT * scan_rows // limit,
             },
         )
         return item_ids if item_ids and len(item_ids) == limit else None

@@ -22,8 +22,10 @@ MAX_COUNTED_MATCHES = 1000
 COUNT_LIMIT = MAX_COUNTED_MATCHES + 1
 # A lexeme that the statistics find in this many records is certain to exceed COUNT_LIMIT.
 CERTAIN_MATCH_COUNT = 3 * COUNT_LIMIT
-MIN_COUNT_SCAN_SHARE = 0.03
-COUNT_SCAN_ROWS = 50_000
+# 1,000 matches are on at most 1,000 pages, of which a 1% sample has 10. It has 30 with a
+# probability of 3e-7, however the matches are clustered.
+SAMPLE_PERCENT = 1
+CERTAIN_PAGE_COUNT = 30
 # Reading a record takes as long as reading this many postings of the index.
 POSTINGS_PER_RECORD = 16
 
@@ -54,15 +56,14 @@ async def rank_matches(
 async def exceeds_count_limit(
     reader: MatchReader, statistics: LexemeStatistics, tier: Tier
 ) -> bool:
-    """Return True if that can be shown without the index, and False otherwise."""
+    """Return whether statistics or a sample show that counting would reach COUNT_LIMIT."""
     if len(tier) == 1 and not reader.available_only:
         min_count = statistics.estimate_min_share(tier[0]) * statistics.record_count
         if min_count >= CERTAIN_MATCH_COUNT:
             return True
-    share = statistics.estimate_share(tier)
-    if share < MIN_COUNT_SCAN_SHARE or share * statistics.record_count < COUNT_LIMIT:
+    if statistics.estimate_share(tier) * statistics.record_count < CERTAIN_MATCH_COUNT:
         return False
-    return await reader.count_by_scan(tier, COUNT_LIMIT, COUNT_SCAN_ROWS) == COUNT_LIMIT
+    return await reader.count_sampled_pages(tier, SAMPLE_PERCENT) >= CERTAIN_PAGE_COUNT
 
 
 def choose_index_terms(statistics: LexemeStatistics, tier: Tier) -> Tier:

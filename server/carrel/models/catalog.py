@@ -22,7 +22,13 @@ class CatalogItem(Entity, table=True):
 
     __tablename__ = "catalog_items"
     __table_args__ = (
-        Index("catalog_items_search_vector_idx", "search_vector", postgresql_using="gin"),
+        Index(
+            "catalog_items_search_vector_idx",
+            "search_vector",
+            postgresql_using="gin",
+            # In kB. Every search reads the pending list, which at the default 4 MB takes 30 ms.
+            postgresql_with={"gin_pending_list_limit": 128},
+        ),
         Index("catalog_items_newest_first_idx", text("year DESC NULLS LAST"), "id"),
     )
 
