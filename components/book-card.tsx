@@ -46,7 +46,7 @@ export function BookCard({
     <>
       <BookCover itemId={itemId ?? title} title={title} />
       <View style={styles.texts}>
-        <Text variant="cardTitle" numberOfLines={2}>
+        <Text variant="cardTitle" numberOfLines={Math.round(2 * Math.max(1, fontScale))}>
           {title}
         </Text>
         <View style={[styles.status, isActionInline && { marginRight: actionWidth + 4 }]}>

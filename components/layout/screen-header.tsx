@@ -5,6 +5,9 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/layout';
 
+/** The header does not scroll, so it leaves the space to the content when text is large. */
+const MAX_TAB_HEADER_FONT_SCALE = 1.2;
+
 type TabHeaderProps = { eyebrow: string; title: string; trailing?: ReactNode };
 
 /** The large title of a tab. */
@@ -12,10 +15,19 @@ export function TabHeader({ eyebrow, title, trailing }: TabHeaderProps): ReactEl
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text variant="eyebrow" color="secondaryText">
+        <Text
+          variant="eyebrow"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_TAB_HEADER_FONT_SCALE}
+        >
           {eyebrow}
         </Text>
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TAB_HEADER_FONT_SCALE}
+        >
           {title}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
@@ -10,6 +10,8 @@ import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { ScalePressable } from './scale-pressable';
 import { Text } from './text';
+
+const MIN_TEXT_WIDTH = 100;
 
 export type ListRowProps = {
   title: string;
@@ -37,10 +39,15 @@ export function ListRow({
   'aria-label': accessibleName,
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // With large text, a trailing badge moves under the texts instead of breaking their words.
+  const canWrap = !onPress && !icon && !leading;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View style={styles.texts}>
+      <View
+        style={[styles.texts, canWrap && { minWidth: MIN_TEXT_WIDTH * Math.min(fontScale, 2) }]}
+      >
         <Text variant="bodyStrong">{title}</Text>
         {subtitle !== undefined && (
           <Text variant="caption" color="secondaryText">
@@ -53,7 +60,7 @@ export function ListRow({
 
   if (!onPress) {
     return (
-      <View style={styles.row}>
+      <View style={[styles.row, canWrap && styles.wrappingRow]}>
         {content}
         {trailing}
       </View>
@@ -105,6 +112,7 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingVertical: spacing.sm,
   },
+  wrappingRow: { flexWrap: 'wrap' },
   texts: { flex: 1, gap: 1 },
   group: { paddingVertical: 4 },
   divider: { height: 1 },

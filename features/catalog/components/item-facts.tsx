@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
@@ -7,6 +13,8 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/layout';
 import type { ItemDetail } from '@/lib/api-types.generated';
+
+const MIN_CALL_NUMBER_WIDTH = 110;
 
 type FactProps = { label: string; value: string | number | null; style?: StyleProp<ViewStyle> };
 
@@ -26,13 +34,18 @@ function Fact({ label, value, style }: FactProps): ReactElement | null {
 }
 
 export function ItemFacts({ item }: { item: ItemDetail }): ReactElement | null {
+  const { fontScale } = useWindowDimensions();
   const { year, callNumber, isbn } = item;
   if (!year && !callNumber && !isbn) return null;
 
   return (
     <Card style={styles.card}>
       <Fact label="Year" value={year} />
-      <Fact label="Call number" value={callNumber} style={styles.callNumber} />
+      <Fact
+        label="Call number"
+        value={callNumber}
+        style={[styles.callNumber, { flexBasis: MIN_CALL_NUMBER_WIDTH * fontScale }]}
+      />
       <Fact label="ISBN" value={isbn} />
     </Card>
   );
@@ -61,5 +74,5 @@ const styles = StyleSheet.create({
   },
   fact: { flexGrow: 1, maxWidth: '100%', gap: spacing.xxs },
   // A long call number wraps within its column instead of pushing the ISBN to a second row.
-  callNumber: { flexGrow: 4, flexBasis: 110 },
+  callNumber: { flexGrow: 4 },
 });
