@@ -3,7 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HomeScreen } from '@/app/screens/home-screen';
@@ -24,7 +24,12 @@ const TAB_BAR_HEIGHT = 62;
 const Tab = createBottomTabNavigator<TabParamList>();
 
 function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
-  return { title, tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} /> };
+  return {
+    title,
+    // iOS has a default label. Without one, Android's name can include the icon font's glyph.
+    tabBarAccessibilityLabel: Platform.select({ android: title }),
+    tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
+  };
 }
 
 export function TabNavigator(): ReactElement {
