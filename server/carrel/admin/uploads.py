@@ -18,7 +18,7 @@ from starlette.datastructures import UploadFile
 
 from carrel.core.errors import ServiceUnavailableError
 from carrel.core.settings import Settings
-from carrel.core.task_queue import create_task_queue
+from carrel.core.task_queue import BROKER_TIMEOUT_SECONDS, create_task_queue
 from carrel.imports.options import ImportOptions
 from carrel.models.staff import Upload, UploadStatus
 
@@ -83,7 +83,12 @@ def fail_run(upload: Upload, failure: str) -> None:
 
 
 def send_import_task(settings: Settings, upload_id: int) -> None:
-    with create_task_queue(settings) as task_queue, task_queue.connection_for_write() as connection:
+    # Without a read timeout, a Redis that accepts connections and hangs would block the request.
+    options = {"socket_timeout": BROKER_TIMEOUT_SECONDS}
+    with (
+        create_task_queue(settings) as task_queue,
+        task_queue.connection_for_write(transport_options=options) as connection,
+    ):
         connection.ensure_connection(max_retries=0)
         task_queue.send_task(IMPORT_TASK_NAME, args=[upload_id], connection=connection)
 
