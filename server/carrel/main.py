@@ -5,7 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 from importlib.metadata import version
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from carrel.accounts.dependencies import DATA_AS_OF_HEADER
@@ -21,6 +21,7 @@ from carrel.core.logs import configure_logging
 from carrel.core.middleware import SERVER_TIME_HEADER, BodyLimitMiddleware, ServerTimeMiddleware
 from carrel.core.schemas import ErrorResponse
 from carrel.core.settings import Settings, load_settings
+from carrel.holds.dependencies import apply_pickup_deadlines
 from carrel.holds.router import router as holds_router
 from carrel.library_system.factory import create_library_system
 from carrel.loans.router import router as loans_router
@@ -33,22 +34,24 @@ STATEMENT_TIMEOUT_MS = 9000
 # At the default of 700, thousands of open sockets cause collector pauses of up to 1 s.
 GC_THRESHOLD = 50_000
 
-# Routes are matched in order, so the most frequent ones come first.
-ROUTERS = [
-    rooms_router,
-    assignments_router,
-    catalog_router,
-    loans_router,
-    holds_router,
-    auth_router,
-    system_router,
-]
-
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     async with aclosing(app.state.context), aclosing(app.state.library_system):
         yield
+
+
+def add_routes(app: FastAPI) -> None:
+    # Routes are matched in order, so the most frequent ones come first.
+    app.include_router(rooms_router)
+    app.include_router(assignments_router)
+    # A missed pickup frees its copy even while the worker is stopped.
+    app.include_router(catalog_router, dependencies=[Depends(apply_pickup_deadlines)])
+    app.include_router(loans_router)
+    app.include_router(holds_router)
+    app.include_router(auth_router)
+    app.include_router(system_router)
+    mount_back_office(app)
 
 
 def create_app(settings: Settings | None = None, clock: Clock | None = None) -> FastAPI:
@@ -68,9 +71,7 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
     app.state.context = create_context(settings, clock, statement_timeout_ms=STATEMENT_TIMEOUT_MS)
     app.state.library_system = create_library_system(settings, clock=clock)
     app.state.library_system_limiter = create_library_system_limiter(settings)
-    for router in ROUTERS:
-        app.include_router(router)
-    mount_back_office(app)
+    add_routes(app)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(SeatPollMiddleware)
