@@ -42,6 +42,9 @@ async def rank_matches(
         if ranking.match_count < COUNT_LIMIT:
             return ranking
 
+    if limit == 0:
+        return Ranking([], COUNT_LIMIT)
+
     # A tier contains the tiers before it, so its first `limit` ids are enough to fill the rest.
     item_ids: list[int] = []
     for tier in tiers:

@@ -55,7 +55,7 @@ async def suggest_query(
     """Return the correction of `text` with the most matches, or None if none has any."""
     suggestion, best_count = None, 0
     for correction in await list_corrections(connection, split_words(fold_text(text))):
-        ranking = await rank_text(connection, correction, field, 1, available_only)
+        ranking = await rank_text(connection, correction, field, 0, available_only)
         if ranking.match_count > best_count:
             suggestion, best_count = correction, ranking.match_count
     return suggestion

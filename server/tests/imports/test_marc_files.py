@@ -101,6 +101,12 @@ async def test_text_in_an_uncertain_encoding_is_reported(
     assert await read_columns(CatalogItem.title) == []
 
 
+async def test_missing_record_terminator_is_reported(import_content):
+    result = await import_content("catalog", FIRST + SECOND[:-1] + THIRD)
+
+    assert [error.position for error in result.errors] == [2]
+
+
 async def test_xml_entity_is_not_resolved(import_content, read_columns, tmp_path):
     (tmp_path / "secret").write_text("secret")
     doctype = f'<!DOCTYPE collection [<!ENTITY file SYSTEM "{tmp_path}/secret">]>'.encode()

@@ -10,7 +10,7 @@ from io import BufferedIOBase
 
 from lxml import etree
 from pymarc import Field, Indicators, Leader, Record, Subfield
-from pymarc.exceptions import PymarcException, TruncatedRecord
+from pymarc.exceptions import PymarcException, RecordLengthInvalid
 
 from carrel.imports.errors import InvalidFileError, InvalidRecordError
 
@@ -73,8 +73,8 @@ def parse_marc21(data: bytes, tags: set[bytes]) -> Record:
     """Give pymarc a leader with the true encoding, and a directory that lists only `tags`."""
     try:
         length, base_address = int(data[:5]), int(data[12:17])
-        if len(data) < length:
-            raise TruncatedRecord
+        if len(data) != length:
+            raise RecordLengthInvalid
         entries = DIRECTORY_ENTRY_PATTERN.findall(data, LEADER_LENGTH, base_address - 1)
         directory = b"".join([entry for entry in entries if entry[:3] in tags])
         content = data[base_address - 1 :]
