@@ -33,7 +33,8 @@ describe('preferences', () => {
   ])('keeps "%s" off across a restart', async (name, setting) => {
     const phone = await openSettings();
 
-    await fireEvent(phone.screen.getByRole('switch', { name }), 'valueChange', false);
+    // By label, because Testing Library's role query does not recognize Android's switch.
+    await fireEvent(phone.screen.getByLabelText(name), 'valueChange', false);
     await phone.restart({ shouldRender: false });
 
     expect(phone.runtime.settingsStore.getState()[setting]).toBe(false);
