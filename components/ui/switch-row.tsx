@@ -19,7 +19,8 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // Unlike View, Switch does not convert aria-label for the native control.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onValueChange}
           trackColor={{ false: colors.strongBorder, true: colors.primary }}
