@@ -83,8 +83,11 @@ async def page(app, account, browser):
         if response.status == 404 or urlsplit(response.url).hostname != "127.0.0.1":
             problems.append(response.url)
 
-    async with serve_app(app) as base_url, await browser.new_context(base_url=base_url) as tabs:
-        page = await tabs.new_page()
+    async with (
+        serve_app(app) as base_url,
+        await browser.new_context(base_url=base_url) as browser_context,
+    ):
+        page = await browser_context.new_page()
         page.on("pageerror", problems.append)
         page.on("console", check_message)
         page.on("response", check_response)

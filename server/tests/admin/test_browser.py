@@ -10,7 +10,7 @@ from tests.factories.members import create_member
 from tests.factories.rooms import BEACON_UUID, create_assignment, create_seat
 
 
-async def scan(page, code):
+async def scan_code(page, code):
     """Type into whatever has the focus and press Enter, as a barcode scanner does."""
     await expect(page.locator("input:focus")).to_be_visible()
     async with page.expect_navigation():
@@ -61,12 +61,12 @@ async def test_scanner_lends_returns_and_readies_a_hold(page, client, session, b
     headers = build_auth_headers(waiting_member)
 
     await open_menu_page(page, "Check out")
-    await scan(page, ACTIVE_LOGIN.library_id)
-    await scan(page, copy.barcode)
+    await scan_code(page, ACTIVE_LOGIN.library_id)
+    await scan_code(page, copy.barcode)
     await expect(page.get_by_role("status")).to_contain_text("Checked out, due Mon 15 Mar")
     await client.post("/holds", json={"itemId": str(item.id)}, headers=headers)
     await open_menu_page(page, "Check in")
-    await scan(page, copy.barcode)
+    await scan_code(page, copy.barcode)
 
     await expect(page.get_by_role("status")).to_contain_text(f"Hold shelf for {NEW_LOGIN.name}")
     await open_menu_page(page, "Hold shelf")

@@ -118,12 +118,12 @@ async def test_page_shows_the_reported_progress(staff, context, monkeypatch):
     page_texts = []
     run_import = upload_runner.run_import
 
-    async def run_import_and_look(context, kind, path, options, on_progress):
+    async def run_import_and_capture_page(context, kind, path, options, on_progress):
         await on_progress(0.4)
         page_texts.append(await get_upload_text(staff))
         return await run_import(context, kind, path, options, on_progress)
 
-    monkeypatch.setattr(upload_runner, "run_import", run_import_and_look)
+    monkeypatch.setattr(upload_runner, "run_import", run_import_and_capture_page)
     await staff.upload("rooms", ROOMS_CSV)
 
     await run_upload(context, 1)

@@ -24,12 +24,12 @@ async def assignment(session, clock, seat, member):
     return await create_assignment(session, clock.now(), seat, member)
 
 
-async def release(staff, seat, assignment, note):
+async def release_seat(staff, seat, assignment, note):
     path = f"/rooms/{seat.room_id}/assignments/{assignment.id}/release?seat={seat.id}"
     return await staff.post(path, note=note)
 
 
-async def assign(staff, seat, library_id):
+async def assign_seat(staff, seat, library_id):
     path = f"/rooms/{seat.room_id}/assignments?seat={seat.id}"
     return await staff.post(path, library_id=library_id)
 
@@ -44,7 +44,7 @@ async def test_room_card_counts_seats_in_use_and_closed(staff, session, seat, as
 async def test_member_sees_the_reason_for_a_release(
     staff, client, seat, member, assignment, build_auth_headers
 ):
-    await release(staff, seat, assignment, "Left unattended")
+    await release_seat(staff, seat, assignment, "Left unattended")
 
     response = await client.get(f"/assignments/{assignment.id}", headers=build_auth_headers(member))
     assert response.json()["state"] == "released"
@@ -52,7 +52,7 @@ async def test_member_sees_the_reason_for_a_release(
 
 
 async def test_release_needs_a_reason(staff, session, seat, assignment):
-    response = await release(staff, seat, assignment, "")
+    response = await release_seat(staff, seat, assignment, "")
 
     await session.refresh(assignment)
     assert "Fill this in" in get_text(response)
@@ -60,10 +60,10 @@ async def test_release_needs_a_reason(staff, session, seat, assignment):
 
 
 async def test_stale_page_does_not_release_the_next_member(staff, session, clock, seat, assignment):
-    await release(staff, seat, assignment, "Left unattended")
+    await release_seat(staff, seat, assignment, "Left unattended")
     next_assignment = await create_assignment(session, clock.now(), seat)
 
-    response = await release(staff, seat, assignment, "Left unattended")
+    response = await release_seat(staff, seat, assignment, "Left unattended")
 
     await session.refresh(next_assignment)
     assert "already been released" in get_text(response)
@@ -71,7 +71,7 @@ async def test_stale_page_does_not_release_the_next_member(staff, session, clock
 
 
 async def test_release_is_logged(staff, seat, assignment):
-    await release(staff, seat, assignment, "Left unattended")
+    await release_seat(staff, seat, assignment, "Left unattended")
 
     (entry,) = get_rows(await staff.get("/log-entry/list"))
 
@@ -83,7 +83,7 @@ async def test_release_is_logged(staff, seat, assignment):
 async def test_log_loses_the_member_and_reason_after_the_retention(
     staff, session, settings, clock, seat, assignment, day_count, is_named
 ):
-    await release(staff, seat, assignment, "Left unattended")
+    await release_seat(staff, seat, assignment, "Left unattended")
 
     await apply_retention(session, settings, clock.now() + timedelta(days=day_count))
     await session.commit()
@@ -93,13 +93,13 @@ async def test_log_loses_the_member_and_reason_after_the_retention(
 
 
 async def test_seat_can_be_assigned_to_a_member_who_never_signed_in(staff, seat):
-    response = await assign(staff, seat, ACTIVE_LOGIN.library_id)
+    response = await assign_seat(staff, seat, ACTIVE_LOGIN.library_id)
 
     assert f"Assigned seat A-14 to {ACTIVE_LOGIN.name} until 14:00" in get_text(response)
 
 
 async def test_member_with_a_seat_gets_no_second_one(staff, session, member, assignment):
-    response = await assign(staff, await create_seat(session), member.library_id)
+    response = await assign_seat(staff, await create_seat(session), member.library_id)
 
     assert "This member already has a seat" in get_text(response)
     assert get_field_value(response, "library_id") == member.library_id
