@@ -33,7 +33,7 @@ POSTINGS_PER_RECORD = 16
 async def rank_matches(
     connection: AsyncConnection, tiers: Sequence[Tier], limit: int, *, available_only: bool
 ) -> Ranking:
-    """Return the first `limit` matches, and the number of matches up to COUNT_LIMIT."""
+    """Return the first `limit` matches (0 only counts), and their number up to COUNT_LIMIT."""
     reader = MatchReader(connection, available_only)
     statistics = await get_statistics(connection)
     if not await exceeds_count_limit(reader, statistics, tiers[-1]):
