@@ -1,7 +1,7 @@
 """Stores what the library system says about a member."""
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, select
+from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from carrel.library_system.protocol import MemberProfile
@@ -28,6 +28,7 @@ async def get_or_create_member(session: AsyncSession, library_id: str) -> Member
 async def save_member(session: AsyncSession, profile: MemberProfile) -> Member:
     member = None
     if profile.external_id is not None:
+        await release_library_id(session, profile.library_id, profile.external_id)
         # A replacement card changes library_id and keeps external_id.
         query = select(Member).where(col(Member.external_id) == profile.external_id)
         member = (await session.exec(query)).first()
@@ -35,3 +36,12 @@ async def save_member(session: AsyncSession, profile: MemberProfile) -> Member:
     apply_profile(member, profile)
     await session.flush()
     return member
+
+
+async def release_library_id(session: AsyncSession, library_id: str, external_id: str) -> None:
+    """Take `library_id` from its previous owner, whose next sign-in stores their new one."""
+    await session.exec(
+        update(Member)
+        .where(col(Member.library_id) == library_id, col(Member.external_id) != external_id)
+        .values(library_id=func.concat("reassigned-", Member.id))
+    )

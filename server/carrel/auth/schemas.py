@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import Field, SecretStr, StringConstraints
+from pydantic import Field, Secret, StringConstraints
 
 from carrel.core.enums import MemberStatus, MemberType
 from carrel.core.schemas import PRINTABLE_TEXT_PATTERN, ApiModel, EntityId
@@ -13,7 +13,7 @@ class LoginRequest(ApiModel):
             strip_whitespace=True, min_length=1, max_length=64, pattern=PRINTABLE_TEXT_PATTERN
         ),
     ]
-    password: SecretStr = Field(min_length=1, max_length=256)
+    password: Secret[Annotated[str, StringConstraints(min_length=1, max_length=256)]]
 
 
 class RefreshTokenRequest(ApiModel):

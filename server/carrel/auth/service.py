@@ -14,7 +14,7 @@ from carrel.auth.throttle import verify_with_throttle
 from carrel.auth.tokens import create_access_token, create_refresh_token, verify_refresh_token
 from carrel.core.context import AppContext
 from carrel.core.enums import MemberStatus
-from carrel.library_system.errors import LibrarySystemUnavailableError
+from carrel.library_system.errors import LibrarySystemUnavailableError, MemberNotFoundError
 from carrel.library_system.protocol import LibrarySystem
 from carrel.models.member import Member, MemberSession
 
@@ -50,6 +50,9 @@ async def refresh_session(
     # An outage keeps the stored status.
     with suppress(LibrarySystemUnavailableError):
         profile = await library_system.get_member(member.library_id)
+    # The library system has given the member's library ID to another patron.
+    if profile and member.external_id and profile.external_id != member.external_id:
+        raise MemberNotFoundError
 
     async with context.session_factory.begin() as session:
         member_session = await rotate_member_session(session, claims, context.clock.now())

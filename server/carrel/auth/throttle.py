@@ -7,7 +7,7 @@ from limits import parse
 
 from carrel.core.rate_limit import RateLimit, RateLimiter
 
-# Counted before the check, so that parallel guesses cannot outrun the failure limit.
+# Counted before the check, to bound the parallel guesses that FAILURE_LIMIT has not yet counted.
 ATTEMPT_LIMIT = RateLimit("sign-in-attempts", parse("4 per minute"))
 # Counted after the check, so that an outage does not lock anyone out.
 # The limit stays below the 5 failures at which library systems commonly lock an account.

@@ -93,3 +93,13 @@ async def test_validation_error_does_not_repeat_the_password(sign_in):
 
     assert response.status_code == 422
     assert "secret" not in response.text
+
+
+async def test_sign_in_rejects_a_password_with_a_lone_surrogate(client):
+    body = r'{"libraryId": "20270142", "password": "\ud800"}'
+
+    response = await client.post(
+        "/auth/login", content=body, headers={"Content-Type": "application/json"}
+    )
+
+    assert response.status_code == 422

@@ -115,3 +115,44 @@ async def test_deleted_patron_cannot_refresh_token(koha, client, sign_in):
     response = await client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
 
     assert get_refusal(response) == (401, "member_not_found")
+
+
+@pytest.fixture
+def reassign_card(koha):
+    """Return a function that gives a patron a new card, and their old one to a new patron."""
+
+    def move_card_number(patron):
+        next_patron = koha.add_patron(cardnumber=patron["cardnumber"], firstname="Noah")
+        patron["cardnumber"] = "replacement"
+        return next_patron
+
+    return move_card_number
+
+
+async def test_refresh_never_switches_to_next_owner_of_card(koha, client, sign_in, reassign_card):
+    patron = koha.add_patron()
+    tokens = (await sign_in(patron["cardnumber"])).json()
+    reassign_card(patron)
+
+    response = await client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
+
+    assert response.status_code == 401
+
+
+async def test_next_owner_of_card_is_a_new_member(koha, sign_in, reassign_card):
+    patron = koha.add_patron()
+    member = (await sign_in(patron["cardnumber"])).json()["member"]
+
+    response = await sign_in(reassign_card(patron)["cardnumber"])
+
+    assert response.json()["member"]["id"] != member["id"]
+
+
+async def test_patrons_who_swap_cards_keep_their_members(koha, sign_in):
+    patrons = [koha.add_patron(cardnumber=card_number) for card_number in ("1", "2")]
+    member_ids = [(await sign_in(card_number)).json()["member"]["id"] for card_number in ("1", "2")]
+    patrons[0]["cardnumber"], patrons[1]["cardnumber"] = "2", "1"
+
+    responses = [await sign_in(card_number) for card_number in ("2", "1")]
+
+    assert [response.json()["member"]["id"] for response in responses] == member_ids
