@@ -1,6 +1,6 @@
 """Sends plain-text mail through the library's SMTP server."""
 
-from aiosmtplib import SMTPException, SMTPRecipientsRefused
+from aiosmtplib import SMTPException, SMTPRecipientRefused, SMTPRecipientsRefused
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from fastapi_mail.errors import ConnectionErrors
 from pydantic import SecretStr, ValidationError
@@ -9,6 +9,9 @@ from carrel.core.settings import Settings
 
 SMTP_TIMEOUT_SECONDS = 20
 FIRST_PERMANENT_SMTP_CODE = 500
+AUTHENTICATION_REQUIRED_SMTP_CODE = 530
+# RFC 3463: a permanent failure of the class "security or policy".
+POLICY_STATUS_PREFIX = "5.7."
 
 
 class MailServerError(Exception):
@@ -60,8 +63,17 @@ async def send_mail(mailer: FastMail, address: str, subject: str, body: str) -> 
     except ConnectionErrors as error:
         raise MailServerError(str(error)) from error
     except SMTPRecipientsRefused as error:
-        if error.recipients[0].code >= FIRST_PERMANENT_SMTP_CODE:
+        if is_address_refused(error.recipients[0]):
             raise InvalidRecipientError from None
         raise MailDeferredError(f"SMTP code {error.recipients[0].code}") from None
     except SMTPException as error:
         raise MailDeferredError(type(error).__name__) from None
+
+
+def is_address_refused(refusal: SMTPRecipientRefused) -> bool:
+    """A server that lacks a login or denies relaying also refuses each recipient with a 5xx."""
+    return (
+        refusal.code >= FIRST_PERMANENT_SMTP_CODE
+        and refusal.code != AUTHENTICATION_REQUIRED_SMTP_CODE
+        and not refusal.message.startswith(POLICY_STATUS_PREFIX)
+    )

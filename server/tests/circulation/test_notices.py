@@ -71,6 +71,16 @@ async def test_ready_hold_is_mailed_with_pickup_date(library, member, mailbox, r
     assert "- 소년이 온다 (pick up by Thu 4 Mar)" in get_text(message)
 
 
+async def test_sender_is_named_after_library(library, member, mailbox, settings, run_tasks):
+    settings.library_name = "중앙도서관, Main Campus"
+    await library.add_lent_item(member=member, due_date=DUE_SOON_DATE)
+
+    await run_tasks()
+
+    (sender,) = mailbox.messages[0]["From"].addresses
+    assert (sender.display_name, sender.addr_spec) == (settings.library_name, settings.mail_from)
+
+
 async def test_loans_due_within_three_days_share_one_mail(library, member, mailbox, run_tasks):
     await library.add_lent_item("Cosmos", member, due_date=date(2027, 3, 1))
     await library.add_lent_item("Calculus", member, due_date=DUE_SOON_DATE)
@@ -113,9 +123,12 @@ async def test_new_due_date_gets_its_own_mail(library, member, api, mailbox, clo
     assert mailbox.list_subjects() == ["Library items due soon"] * 2
 
 
-async def test_deferred_mail_is_retried(library, member, mailbox, run_tasks):
+@pytest.mark.parametrize(
+    "reply", ["451 Try again later", "530 Authentication required", "554 5.7.1 Relay access denied"]
+)
+async def test_deferred_mail_is_retried(library, member, mailbox, run_tasks, reply):
     await library.add_lent_item(member=member, due_date=DUE_SOON_DATE)
-    mailbox.refusals[ADDRESS] = "451 Try again later"
+    mailbox.refusals[ADDRESS] = reply
     await run_tasks()
     assert mailbox.messages == []
     mailbox.refusals.clear()
