@@ -9,6 +9,7 @@ from collections.abc import Collection
 from datetime import date
 from typing import TypeVar
 
+from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
@@ -71,8 +72,33 @@ async def reconcile_items(
 
 
 async def expire_holds(session: AsyncSession, today: date) -> None:
-    """Expire the holds that were not collected in time, and pass their copies on."""
-    item_ids = await session.exec(select(Hold.item_id).where(is_pickup_missed(today)).distinct())
+    """Expire the holds that were not collected in time, and pass their copies on.
+
+    Locked items are skipped: an import can keep its locks for minutes, and every search would wait.
+    """
+    item_ids = await session.exec(
+        select(CatalogItem.id)
+        .where(col(CatalogItem.id).in_(select(Hold.item_id).where(is_pickup_missed(today))))
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    await reconcile_items(session, item_ids.all(), today)
+
+
+async def expire_item_holds(session: AsyncSession, item_id: int, today: date) -> None:
+    """Like `expire_holds` for one item, but wait for its lock."""
+    await expire_matching_holds(session, col(Hold.item_id) == item_id, today)
+
+
+async def expire_member_holds(session: AsyncSession, member_id: int, today: date) -> None:
+    """Like `expire_holds` for the queues that the member is in, but wait for their locks."""
+    item_ids = select(Hold.item_id).where(Hold.member_id == member_id, is_hold_active())
+    await expire_matching_holds(session, col(Hold.item_id).in_(item_ids), today)
+
+
+async def expire_matching_holds(
+    session: AsyncSession, condition: ColumnElement[bool], today: date
+) -> None:
+    item_ids = await session.exec(select(Hold.item_id).where(condition, is_pickup_missed(today)))
     await reconcile_items(session, item_ids.all(), today)
 
 

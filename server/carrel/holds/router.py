@@ -12,7 +12,7 @@ from carrel.core.dependencies import NowDep, SessionDep, SettingsDep
 from carrel.core.schemas import EntityId
 from carrel.holds import queries, service, state
 from carrel.holds.dependencies import TodayDep
-from carrel.holds.queue import expire_holds
+from carrel.holds.queue import expire_member_holds
 from carrel.holds.schemas import HoldResponse, HoldStateResponse, PlaceHoldRequest
 from carrel.library_system.dependencies import LibrarySystemDep
 from carrel.library_system.errors import LibrarySystemUnavailableError
@@ -27,7 +27,7 @@ async def list_holds(
 ) -> list[HoldResponse]:
     """List the member's ready holds, then their waiting holds."""
     await refresher.refresh(member, AccountSection.CURRENT)
-    await expire_holds(session, today)
+    await expire_member_holds(session, member.id, today)
     return await queries.list_active_holds(session, member.id)
 
 

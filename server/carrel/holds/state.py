@@ -8,7 +8,7 @@ from carrel.auth.errors import MemberSuspendedError
 from carrel.holds.errors import NotHoldableError
 from carrel.holds.formatting import format_ordinal, format_short_date
 from carrel.holds.queries import get_hold, load_hold_context, predict_queue_position
-from carrel.holds.queue import expire_holds
+from carrel.holds.queue import expire_item_holds
 from carrel.holds.rules import HoldContext, HoldState, determine_hold_state
 from carrel.holds.schemas import HoldStateResponse
 from carrel.holds.service import get_item
@@ -25,7 +25,7 @@ async def get_hold_state(
     session: AsyncSession, item_id: int, member: Member | None, today: date
 ) -> HoldStateResponse:
     await get_item(session, item_id)
-    await expire_holds(session, today)
+    await expire_item_holds(session, item_id, today)
     context = await load_hold_context(session, item_id, member)
     state = determine_hold_state(context)
     queue_position = None

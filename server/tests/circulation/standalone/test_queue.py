@@ -5,7 +5,7 @@ import pytest
 
 from carrel.catalog.withdrawal import withdraw_records
 from carrel.holds.formatting import format_ordinal
-from carrel.holds.queue import expire_holds, reconcile_items
+from carrel.holds.queue import expire_holds, lock_items, reconcile_items
 from carrel.models.hold import HoldStatus
 from tests.factories.catalog import create_copy
 from tests.factories.circulation import TODAY, create_hold
@@ -46,6 +46,39 @@ async def test_missed_pickup_frees_copy(library, api, clock):
     clock.set_time(PICKUP_DEADLINE)
 
     assert (await api.get_hold_state(item))["state"] == "copyAvailable"
+
+
+async def test_item_shows_copy_of_missed_pickup_as_available(library, api, clock):
+    item = await library.add_item()
+    await library.add_hold(item)
+    clock.set_time(PICKUP_DEADLINE)
+
+    assert [copy["status"] for copy in await api.get_copies(item)] == ["available"]
+
+
+async def test_search_counts_copy_of_missed_pickup_as_available(library, api, clock):
+    await library.add_hold(await library.add_item("Cosmos"))
+    clock.set_time(PICKUP_DEADLINE)
+
+    results = await api.get_json("/catalog", q="Cosmos", availableOnly=True)
+
+    assert [item["title"] for item in results["items"]] == ["Cosmos"]
+
+
+@pytest.mark.parametrize(
+    "path", ["/catalog/highlights", "/me/loans", "/me/holds", "/items/{item_id}/hold-state"]
+)
+async def test_missed_pickup_on_locked_item_blocks_no_unrelated_read(
+    library, session, api, clock, path
+):
+    locked_item, other_item = await library.add_item(), await library.add_item()
+    await library.add_hold(locked_item)
+    clock.set_time(PICKUP_DEADLINE)
+    await lock_items(session, [locked_item.id])
+
+    response = await api.send_request("GET", path.format(item_id=other_item.id))
+
+    assert response.status_code == 200
 
 
 async def test_missed_pickup_does_not_count_toward_limit(library, member, api, clock):
