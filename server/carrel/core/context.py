@@ -1,8 +1,8 @@
 """The resources that one API process, task or command works with."""
 
 import asyncio
-from collections.abc import AsyncIterator, Awaitable, Callable
-from contextlib import asynccontextmanager
+from collections.abc import Awaitable, Callable
+from contextlib import aclosing
 from dataclasses import dataclass
 from typing import TypeVar
 
@@ -41,21 +41,12 @@ def create_context(
     )
 
 
-@asynccontextmanager
-async def open_job_context() -> AsyncIterator[AppContext]:
-    """Yield a context for one Celery task or command, with settings from the environment."""
-    context = create_context(load_settings(), SystemClock(), pooled=False)
-    try:
-        yield context
-    finally:
-        await context.aclose()
-
-
 def run_job(job: Callable[[AppContext], Awaitable[ResultT]]) -> ResultT:
     """Run a Celery task or a command in its own event loop, with settings from the environment."""
 
     async def run_in_context() -> ResultT:
-        async with open_job_context() as context:
+        context = create_context(load_settings(), SystemClock(), pooled=False)
+        async with aclosing(context):
             return await job(context)
 
     return asyncio.run(run_in_context())

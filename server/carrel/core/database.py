@@ -13,8 +13,8 @@ from carrel.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 5
-# Connection exception, insufficient resources, operator intervention.
-OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
+# Connection exception, deadlock, insufficient resources, operator intervention.
+OUTAGE_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 
 SessionFactory = async_sessionmaker[AsyncSession]
 

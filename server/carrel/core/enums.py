@@ -1,6 +1,8 @@
-"""Enums that both the tables and the library-system clients use."""
+"""Member attributes that both the tables and the library-system clients use."""
 
 from enum import StrEnum
+
+DEFAULT_MAX_RENEWALS = 1
 
 
 class MemberType(StrEnum):

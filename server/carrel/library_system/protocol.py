@@ -4,11 +4,10 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Protocol
 
-from carrel.core.enums import MemberStatus, MemberType
+from carrel.core.enums import DEFAULT_MAX_RENEWALS, MemberStatus, MemberType
 
 # Limit for one `LibrarySystem` call, however many requests it makes. The app waits 10 s.
 CALL_TIMEOUT_SECONDS = 8.0
-DEFAULT_MAX_RENEWALS = 1
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -5,13 +5,12 @@ from urllib.parse import quote
 import httpx
 from pydantic import Field
 
-from carrel.core.enums import MemberStatus, MemberType
+from carrel.core.enums import DEFAULT_MAX_RENEWALS, MemberStatus, MemberType
 from carrel.core.schemas import PRINTABLE_TEXT_PATTERN, ApiModel
 from carrel.core.settings import Settings
 from carrel.library_system.errors import translate_failures
 from carrel.library_system.protocol import (
     CALL_TIMEOUT_SECONDS,
-    DEFAULT_MAX_RENEWALS,
     HoldPlacement,
     MemberProfile,
     Renewal,

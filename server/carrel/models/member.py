@@ -4,10 +4,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import Column
 from sqlmodel import Field, SQLModel
 
-from carrel.core.enums import MemberStatus, MemberType
+from carrel.core.enums import DEFAULT_MAX_RENEWALS, MemberStatus, MemberType
 from carrel.models.base import Entity, build_enum_type
-
-DEFAULT_MAX_RENEWALS = 1
 
 
 class Member(Entity, table=True):
