@@ -12,7 +12,6 @@ import { useLibraryTimeZone } from '@/hooks/use-library-time-zone';
 import { usePresence } from '@/hooks/use-presence';
 import type { SeatDetailResponse } from '@/lib/api-types.generated';
 import { formatTime } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 
 const MAX_ROW_COUNT = 3;
 
@@ -41,7 +40,7 @@ export function FavoriteSeatList(): ReactElement | null {
         <ListRow
           key={seatId}
           {...rowProps}
-          subtitle={joinDetails(roomName, state)}
+          subtitle={`${roomName}\n${state}`}
           onPress={() => navigation.navigate('Room', { roomId })}
         />
       );
