@@ -37,6 +37,7 @@ export function InputBox({
   return (
     <View
       style={[
+        inputStyles.box,
         styles.box,
         {
           backgroundColor: colors.surface,
@@ -66,17 +67,20 @@ export function InputBox({
   );
 }
 
-const styles = StyleSheet.create({
+/** Shared with `SearchButton`, which looks like an input. */
+export const inputStyles = StyleSheet.create({
   box: {
     minHeight: INPUT_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
     borderRadius: radii.input,
     borderWidth: BORDER_WIDTH,
-    paddingLeft: spacing.md,
     paddingRight: 4,
   },
+});
+
+const styles = StyleSheet.create({
+  box: { gap: spacing.sm, paddingLeft: spacing.md },
   input: {
     flex: 1,
     minWidth: 0,

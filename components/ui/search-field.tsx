@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BORDER_WIDTH, INPUT_HEIGHT, radii, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
-import { InputBox, type InputBoxProps } from './input-box';
+import { InputBox, inputStyles, type InputBoxProps } from './input-box';
 import { ScalePressable } from './scale-pressable';
 import { Text } from './text';
 
@@ -58,7 +58,9 @@ export function SearchButton({ onPress, onScanPress }: SearchButtonProps): React
   const { colors } = useTheme();
 
   return (
-    <View style={[styles.box, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+    <View
+      style={[inputStyles.box, { backgroundColor: colors.surface, borderColor: colors.border }]}
+    >
       <ScalePressable aria-label={SEARCH_LABEL} onPress={() => onPress()} style={styles.button}>
         <Icon name="search" color={colors.secondaryText} />
         <Text color="secondaryText" numberOfLines={1} style={styles.placeholder}>
@@ -71,14 +73,6 @@ export function SearchButton({ onPress, onScanPress }: SearchButtonProps): React
 }
 
 const styles = StyleSheet.create({
-  box: {
-    minHeight: INPUT_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radii.input,
-    borderWidth: BORDER_WIDTH,
-    paddingRight: 4,
-  },
   button: {
     flex: 1,
     alignSelf: 'stretch',
