@@ -130,6 +130,25 @@ describe('a geofence event in a new process', () => {
     expect(onState.mock.calls).toEqual([['inside']]);
   });
 
+  it('does not report outside for an exit when the region task reports inside during the scan', async () => {
+    beaconRegion.detectBeaconAsync.mockImplementationOnce(async () => {
+      await executeTask('beacon-region', { state: 'inside' });
+      return false;
+    });
+
+    await executeTask('library-geofence', GEOFENCE_EXIT);
+
+    expect(onState).not.toHaveBeenCalledWith('outside');
+  });
+
+  it('reports outside for an exit when the region task reported inside only before it', async () => {
+    await executeTask('beacon-region', { state: 'inside' });
+
+    await executeTask('library-geofence', GEOFENCE_EXIT);
+
+    expect(onState).toHaveBeenLastCalledWith('outside');
+  });
+
   it('reports nothing for an enter when the scan finds no beacon', async () => {
     await executeTask('library-geofence', GEOFENCE_ENTER);
 

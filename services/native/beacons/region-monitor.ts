@@ -59,6 +59,23 @@ async function updateGeofence(geofence: Geofence | null): Promise<void> {
 
 /** Defines the background tasks, which stay alive until `onState` has settled. */
 export function createRegionMonitor(onState: (state: RegionState) => Promise<void>): RegionMonitor {
+  let latestTaskState: RegionState | null = null;
+
+  function handleRegionEvent({ state }: RegionTaskData): Promise<void> {
+    latestTaskState = state;
+    return onState(state);
+  }
+
+  async function detectBeacon(uuids: string[]): Promise<boolean> {
+    latestTaskState = null;
+    if ((await BeaconRegion.startMonitoringAsync(BEACON_TASK_NAME, uuids)) === 'inside')
+      return true;
+    const isDetected = await BeaconRegion.detectBeaconAsync(uuids, DETECTION_DURATION_MS);
+    // The region task can report "inside" during a scan that misses the beacon. It would not report
+    // it again after a geofence exit, so its state takes precedence.
+    return isDetected || latestTaskState === 'inside';
+  }
+
   async function monitorBeacons(uuids: string[]): Promise<void> {
     const state = await BeaconRegion.startMonitoringAsync(BEACON_TASK_NAME, uuids);
     // Not awaited: the listener may itself be waiting for `start` to resolve.
@@ -72,17 +89,12 @@ export function createRegionMonitor(onState: (state: RegionState) => Promise<voi
     );
     if (!options) return;
 
-    const state = await BeaconRegion.startMonitoringAsync(BEACON_TASK_NAME, options.uuids);
-    const isInRange =
-      state === 'inside' ||
-      (await BeaconRegion.detectBeaconAsync(options.uuids, DETECTION_DURATION_MS));
-
     // GPS drifts indoors, so a geofence exit counts only when no beacon is in range.
-    if (isInRange) await onState('inside');
+    if (await detectBeacon(options.uuids)) await onState('inside');
     else if (eventType === Location.GeofencingEventType.Exit) await onState('outside');
   }
 
-  TaskManager.defineTask<RegionTaskData>(BEACON_TASK_NAME, ({ data }) => onState(data.state));
+  TaskManager.defineTask<RegionTaskData>(BEACON_TASK_NAME, ({ data }) => handleRegionEvent(data));
   TaskManager.defineTask<GeofenceTaskData>(GEOFENCE_TASK_NAME, async ({ data, error }) => {
     if (!error) await handleGeofenceEvent(data);
   });
