@@ -4,13 +4,11 @@ const { insertAppDelegateCode } = require('./insert-app-delegate-code');
 
 // Debug builds are excluded: their launcher has not chosen a bundle URL at this point.
 const START_REACT_HOST = `#if !DEBUG
-    if application.applicationState == .background {
-      factory.rootViewFactory.initializeReactHost(
-        launchOptions: launchOptions,
-        bundleConfiguration: factory.bundleConfiguration,
-        devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default()
-      )
-    }
+    factory.rootViewFactory.initializeReactHost(
+      launchOptions: launchOptions,
+      bundleConfiguration: factory.bundleConfiguration,
+      devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default()
+    )
 #endif`;
 
 /** expo-task-manager adds the `fetch` mode, which none of the app's tasks uses. */
@@ -25,6 +23,9 @@ function withoutFetchMode(config) {
 /**
  * Expo starts JavaScript when a scene connects, and iOS may connect none when it launches the app
  * for a region event. A scene that connects later reuses the host started here.
+ *
+ * This runs at every launch, because `applicationState` is always `.background` before a scene
+ * connects. The host therefore lacks the launch URL: read it with expo-linking's `getLinkingURL`.
  */
 module.exports = function withBackgroundLaunch(config) {
   return insertAppDelegateCode(withoutFetchMode(config), {

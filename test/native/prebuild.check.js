@@ -48,7 +48,7 @@ describe('iOS', () => {
     expect(project.readFile('ios/Carrel/Carrel.entitlements')).not.toContain('aps-environment');
   });
 
-  it('starts JavaScript in a background launch, after creating the factory', () => {
+  it('starts JavaScript without a scene, after creating the factory', () => {
     expect(project.readFile('ios/Carrel/AppDelegate.swift')).toMatch(
       /reactNativeFactory = factory.*initializeReactHost\(.*return super\.application/s,
     );
