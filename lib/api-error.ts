@@ -42,6 +42,12 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** Whether the API itself answered with one of `statuses`. A proxy's error page does not count. */
+export function isApiRefusal(error: unknown, statuses: number[]): boolean {
+  if (!(error instanceof ApiError) || error.code === 'unexpected_response') return false;
+  return error.status !== null && statuses.includes(error.status);
+}
+
 /** Whether the request got no response. */
 export function isConnectionError(error: unknown): boolean {
   return hasErrorCode(error, 'network_error') || hasErrorCode(error, 'timeout');

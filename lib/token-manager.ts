@@ -1,6 +1,6 @@
 import type { AsyncKeyValueStorage } from '@/services/storage';
 
-import { ApiError, createClientError } from './api-error';
+import { createClientError, isApiRefusal } from './api-error';
 
 export const TOKENS_KEY = 'session-tokens';
 
@@ -77,7 +77,7 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
       await saveTokens(tokens);
       return tokens.accessToken;
     } catch (error) {
-      if (error instanceof ApiError && error.status === 401) expireSession();
+      if (isApiRefusal(error, [401])) expireSession();
       throw error;
     } finally {
       pendingRefresh = null;

@@ -112,6 +112,15 @@ describe('token refresh', () => {
     expect(await requestLoans(phone)).toHaveLength(4);
   });
 
+  it('stays signed in when a proxy answers the refresh with its own 401', async () => {
+    const phone = await startPhoneWithExpiredAccessToken();
+    interceptRequests(phone, '/auth/refresh', () => new Response('<html>', { status: 401 }));
+
+    await expect(requestLoans(phone)).rejects.toMatchObject({ code: 'unexpected_response' });
+
+    expect(getMember(phone)).not.toBeNull();
+  });
+
   it('stays signed in when the refresh times out', async () => {
     const phone = await startPhoneWithExpiredAccessToken();
     const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
