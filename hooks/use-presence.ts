@@ -1,20 +1,15 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import type { PresenceProof } from '@/lib/api-types.generated';
 import { useRuntime } from '@/providers/runtime-provider';
 
 import { useSettings } from './use-settings';
 
-/** The fields that a request to book, extend or resume sends to show where it comes from. */
-export interface PresenceProof {
-  beaconKey: string;
-  deviceId: string;
-}
-
 export interface Presence {
   isInLibrary: boolean;
   isBluetoothOff: boolean;
-  /** Null unless `isInLibrary`. */
+  /** What a request to book, extend or resume sends. Null unless `isInLibrary`. */
   proof: PresenceProof | null;
 }
 

@@ -6,6 +6,7 @@ import {
   getLoansQueryOptions,
 } from '@/lib/queries';
 import type { AppRuntime } from '@/providers/runtime-provider';
+import type { NoticeChannel } from '@/services/notifier';
 import type { PresenceState } from '@/store/presence-store';
 import { watchQuery } from '@/store/watch-query';
 import { createSerialTask } from '@/utils/serial-task';
@@ -44,6 +45,7 @@ export function startNoticeController(runtime: AppRuntime): NoticeController {
 
     const config = queryClient.getQueryData(configQuery.queryKey);
     const assignment = queryClient.getQueryData(assignmentQuery.queryKey);
+    const loans = queryClient.getQueryData(loansQuery.queryKey);
     const permissions = permissionStore.getState().statuses;
     const settings = settingsStore.getState();
     if (!config || !permissions) return;
@@ -52,15 +54,19 @@ export function startNoticeController(runtime: AppRuntime): NoticeController {
     const plan = planNotices({
       ...time,
       assignment: assignment?.reportingDeviceId === settings.pushToken ? assignment : null,
-      loans: queryClient.getQueryData(loansQuery.queryKey) ?? [],
+      loans: loans ?? [],
       presence: presenceStore.getState(),
       permissions,
       settings,
       libraryName: config.libraryName,
       timeZone: config.timeZone,
     });
-    await reconcileNotices(plan, { ...time, notifier, log });
-  });
+    // Data is undefined until it is first read, also after an update discards the offline cache.
+    const unknownChannels: NoticeChannel[] = [];
+    if (assignment === undefined) unknownChannels.push('seat');
+    if (loans === undefined && settings.notifyDue) unknownChannels.push('loans');
+    await reconcileNotices(plan, { ...time, notifier, log, unknownChannels });
+  }, services.crashReporter.recordError);
   const handleChange = (): void => void syncNotices();
 
   /** A return at the desk or a release by staff changes the notices without the app's knowledge. */

@@ -1,4 +1,4 @@
-import type { Notice, Notifier } from '@/services/notifier';
+import type { Notice, NoticeChannel, Notifier } from '@/services/notifier';
 
 import { deleteNoticeRecord, type NoticeLog } from './notice-log';
 import type { PlannedNotice } from './planned-notice';
@@ -12,6 +12,8 @@ export interface ReconcileContext {
   /** The server's time. */
   now: number;
   clockOffsetMs: number;
+  /** Channels that the plan says nothing about. Their pending notices stay. */
+  unknownChannels: NoticeChannel[];
 }
 
 function isSameNotice(first: Notice, second: Notice): boolean {
@@ -69,7 +71,9 @@ export async function reconcileNotices(
 
   for (const id of listKnownIds(pending, context.log)) {
     if (plan.some((notice) => notice.id === id)) continue;
-    await withdrawNotice(id, findPending(id) !== undefined, context);
+    const pendingNotice = findPending(id);
+    if (pendingNotice && context.unknownChannels.includes(pendingNotice.channel)) continue;
+    await withdrawNotice(id, pendingNotice !== undefined, context);
   }
   for (const notice of plan) await scheduleNotice(notice, findPending(notice.id), context);
 }

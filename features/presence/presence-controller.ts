@@ -1,9 +1,11 @@
+import { getDeadline } from '@/lib/assignment-deadline';
 import { getAssignmentQueryOptions } from '@/lib/queries';
 import type { AppRuntime } from '@/providers/runtime-provider';
 import type { BeaconEvent } from '@/services/beacon-scanner';
 import type { Unsubscribe } from '@/services/subscription';
 import { hasDetectionPermissions } from '@/store/permission-store';
 import { watchQuery } from '@/store/watch-query';
+import { createSerialTask } from '@/utils/serial-task';
 
 import { reducePresence, SIGHTING_MAX_AGE_MS, type PresenceEvent } from './presence-reducer';
 import { createReportSender } from './report-sender';
@@ -34,8 +36,11 @@ export function startPresenceController(
 ): Unsubscribe {
   const { services, queryClient, session, presenceStore, permissionStore, settingsStore } = runtime;
   const assignmentQuery = getAssignmentQueryOptions(runtime.api);
-  const { refreshStatuses } = permissionStore.getState();
-  const startup = Promise.all([runtime.ready, refreshStatuses(), storeDeviceId()]);
+  const refreshPermissions = createSerialTask(
+    permissionStore.getState().refreshStatuses,
+    services.crashReporter.recordError,
+  );
+  const startup = Promise.all([runtime.ready, refreshPermissions(), storeDeviceId()]);
   const sender = createReportSender(runtime, ({ sequenceNumber }) =>
     dispatch({ type: 'acknowledgement', sequenceNumber }),
   );
@@ -46,12 +51,11 @@ export function startPresenceController(
     settingsStore.getState().updateSettings({ pushToken: await services.notifier.registerToken() });
   }
 
-  /** The cached assignment can be days old in a background wake, so its deadlines decide. */
+  /** The cached assignment can be days old in a background wake, so its deadline decides. */
   function isSeatHeld(): boolean {
     const assignment = queryClient.getQueryData(assignmentQuery.queryKey);
     if (!assignment) return false;
-    const deadlines = [assignment.endsAt, assignment.autoReleaseAt ?? assignment.endsAt];
-    return deadlines.every((deadline) => Date.parse(deadline) > runtime.serverClock.now());
+    return getDeadline(assignment) > runtime.serverClock.now();
   }
 
   function dispatch(event: PresenceEvent): void {
@@ -96,7 +100,7 @@ export function startPresenceController(
   async function handleWake(): Promise<void> {
     dispatch({ type: 'tick' });
     await startup;
-    await refreshStatuses();
+    await refreshPermissions();
     if (isPermissionMissing()) dispatch({ type: 'permissionLoss' });
     await flushChanges();
   }
@@ -108,7 +112,8 @@ export function startPresenceController(
     const isReportingDevice = assignment?.reportingDeviceId === settingsStore.getState().pushToken;
     const assignmentId = assignment && isReportingDevice ? assignment.id : null;
     if (assignmentId === presenceStore.getState().assignmentId) return;
-    dispatch({ type: 'assignmentChange', assignmentId });
+    const isCheckOutPending = assignment?.state === 'active' && assignment.autoReleaseAt !== null;
+    dispatch({ type: 'assignmentChange', assignmentId, isCheckOutPending });
     await flushChanges();
   }
 

@@ -5,6 +5,14 @@ import type { PresenceState } from '@/store/presence-store';
 export const SIGHTING_MAX_AGE_MS = millisecondsInMinute;
 export const ARRIVAL_INTERVAL_MS = 6 * millisecondsInHour;
 
+/** This phone became the reporting device of `assignmentId`, or of none. */
+interface AssignmentChange {
+  type: 'assignmentChange';
+  assignmentId: string | null;
+  /** The last report that the server received for this assignment was an absence. */
+  isCheckOutPending?: boolean;
+}
+
 export type PresenceEvent =
   | { type: 'sighting'; beaconKey: string }
   | { type: 'enter' }
@@ -13,8 +21,7 @@ export type PresenceEvent =
   | { type: 'permissionLoss' }
   /** Time has passed. */
   | { type: 'tick' }
-  /** This phone became the reporting device of `assignmentId`, or of none. */
-  | { type: 'assignmentChange'; assignmentId: string | null }
+  | AssignmentChange
   | { type: 'acknowledgement'; sequenceNumber: number }
   | { type: 'signOut' };
 
@@ -63,13 +70,15 @@ function expireSighting(state: PresenceState, now: number): PresenceState {
 
 function changeAssignment(
   state: PresenceState,
-  assignmentId: string | null,
+  { assignmentId, isCheckOutPending }: AssignmentChange,
   now: number,
 ): PresenceState {
   if (assignmentId === state.assignmentId) return state;
   const next = clearReport({ ...state, assignmentId });
   // The signal can be lost while the booking request is in flight.
-  return next.isInRegion ? next : queueReport(next, next.lastSeenAt ?? now);
+  if (!next.isInRegion) return queueReport(next, next.lastSeenAt ?? now);
+  // The member can return between the end of one session and the next sign-in.
+  return isCheckOutPending ? queueReport(next, now) : next;
 }
 
 /** Returns `state` itself when the event changes nothing. */
@@ -99,7 +108,7 @@ export function reducePresence(
     case 'tick':
       return expireSighting(state, now);
     case 'assignmentChange':
-      return changeAssignment(state, event.assignmentId, now);
+      return changeAssignment(state, event, now);
     case 'acknowledgement':
       return event.sequenceNumber === state.pendingReport?.sequenceNumber
         ? clearReport(state)

@@ -1,5 +1,5 @@
 import { unwrapResponse } from '@/lib/api-client';
-import { ApiError } from '@/lib/api-error';
+import { isApiRefusal } from '@/lib/api-error';
 import { getAssignmentQueryOptions } from '@/lib/queries';
 import type { AppRuntime } from '@/providers/runtime-provider';
 import type { Unsubscribe } from '@/services/subscription';
@@ -41,16 +41,15 @@ export function createReportSender(
     // A read that started before the report would overwrite its result.
     await queryClient.cancelQueries({ queryKey, exact: true });
     if (isStopped || presenceStore.getState().assignmentId !== assignment.id) return;
-    const isOpen = assignment.state === 'active' || assignment.state === 'away';
-    queryClient.setQueryData(queryKey, isOpen ? assignment : null);
+    queryClient.setQueryData(queryKey, assignment.endedAt ? null : assignment);
   }
 
   async function attemptReport(report: PresenceReport): Promise<void> {
     try {
       await postReport(report);
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      if (!PERMANENT_FAILURE_STATUSES.includes(error.status ?? 0)) return;
+      // Any other failure keeps the report: dropping a return would check out a seated member.
+      if (!isApiRefusal(error, PERMANENT_FAILURE_STATUSES)) return;
     }
     acknowledgeReport(report);
   }
@@ -64,7 +63,7 @@ export function createReportSender(
     }
     if (isStopped || !presenceStore.getState().pendingReport) return;
     cancelRetry = services.clock.setTimeout(() => void sendPendingReport(), RETRY_DELAY_MS);
-  });
+  }, services.crashReporter.recordError);
 
   return {
     sendPendingReport,

@@ -32,7 +32,7 @@ export function startScanController(runtime: AppRuntime): Unsubscribe {
     if (options === undefined || optionsJson === appliedOptionsJson) return;
     await (options ? services.beaconScanner.start(options) : services.beaconScanner.stop());
     appliedOptionsJson = optionsJson;
-  });
+  }, services.crashReporter.recordError);
   const handleChange = (): void => void applyScanOptions();
 
   const subscriptions = [

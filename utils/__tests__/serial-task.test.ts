@@ -4,7 +4,7 @@ it('shares one run among the calls made during another run', async () => {
   let finishFirstRun = () => {};
   const task = jest.fn(async () => {});
   task.mockImplementationOnce(() => new Promise((resolve) => (finishFirstRun = resolve)));
-  const runTask = createSerialTask(task);
+  const runTask = createSerialTask(task, jest.fn());
 
   const firstRun = runTask();
   await Promise.resolve();
@@ -16,10 +16,21 @@ it('shares one run among the calls made during another run', async () => {
   expect(task).toHaveBeenCalledTimes(2);
 });
 
+it('passes the error of a failed run to onError', async () => {
+  const error = new Error('Run failed');
+  const onError = jest.fn();
+
+  await createSerialTask(() => Promise.reject(error), onError)();
+
+  expect(onError).toHaveBeenCalledWith(error);
+});
+
 it('runs again after a run that failed', async () => {
   const task = jest.fn(async () => {}).mockRejectedValueOnce(new Error('First run failed'));
-  const runTask = createSerialTask(task);
+  const runTask = createSerialTask(task, jest.fn());
 
-  await expect(runTask()).rejects.toThrow('First run failed');
-  await expect(runTask()).resolves.toBeUndefined();
+  await runTask();
+  await runTask();
+
+  expect(task).toHaveBeenCalledTimes(2);
 });

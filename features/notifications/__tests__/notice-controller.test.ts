@@ -3,6 +3,7 @@ import { queryKeys } from '@/lib/queries';
 import { setUpLibrary } from '@/test/support/library';
 import { DAY_MS, HOUR_MS } from '@/test/support/library-time';
 import type { Phone } from '@/test/support/phone';
+import { interceptRequests } from '@/test/support/requests';
 
 /** In the demo data, it is due on 12 March and can be extended. */
 const DUE_SOON_TITLE = 'Linear Algebra Done Right';
@@ -80,6 +81,16 @@ describe('due reminders', () => {
     expect(phone.services.notifier.cancel).not.toHaveBeenCalled();
   });
 
+  it('survive the loss of the offline cache while the loans cannot be read', async () => {
+    const phone = await startBorrower();
+    phone.services.cacheStorage.entries.clear();
+    interceptRequests(phone, '/me/loans', () => new Response('', { status: 503 }));
+
+    await phone.restart();
+
+    expect(listReminderIds(phone)).toEqual(['due-2027-03-12']);
+  });
+
   it('are cleared at sign-out, delivered ones too', async () => {
     const phone = await startBorrower();
     await library.advanceTime(2 * DAY_MS);
@@ -133,4 +144,15 @@ describe('the arrival notice', () => {
 
     expect(phone.services.notifier.getDelivered()).toHaveLength(2);
   });
+});
+
+it('records a failure of the notifier', async () => {
+  const phone = await startBorrower();
+  const error = new Error('cancel failed');
+  phone.services.notifier.cancel.mockRejectedValueOnce(error);
+
+  phone.runtime.settingsStore.getState().updateSettings({ notifyDue: false });
+  await library.waitForRequests();
+
+  expect(phone.services.crashReporter.recordError).toHaveBeenCalledWith(error);
 });

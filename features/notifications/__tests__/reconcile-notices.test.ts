@@ -23,6 +23,7 @@ function setUpNotifier() {
       log: createNoticeLog(storage),
       now: clock.now() + clockOffsetMs,
       clockOffsetMs,
+      unknownChannels: [],
     });
   return { notifier, clock, storage, reconcile };
 }

@@ -2,20 +2,21 @@ import { RETRY_DELAY_MS } from '@/features/presence/report-sender';
 import { setUpLibrary } from '@/test/support/library';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/test/support/library-time';
 import type { Phone } from '@/test/support/phone';
+import { getRequestPaths, interceptRequests } from '@/test/support/requests';
 
 import { LEAVE_TITLE, startSeatedMember, WARNING_TITLE } from './seated-member';
 
 const library = setUpLibrary();
 
-function countReports({ services }: Phone) {
-  return services.fetch.mock.calls.filter(([request]) => request.url.endsWith('/presence')).length;
+const REPORT_PATH = /\/presence$/;
+
+function countReports(phone: Phone) {
+  return getRequestPaths(phone).filter((path) => REPORT_PATH.test(path)).length;
 }
 
-/** Answers every request with `status` until the returned function is called. */
-function failRequests({ services }: Phone, status: number) {
-  const sendRequest = services.fetch.getMockImplementation()!;
-  services.fetch.mockImplementation(async () => new Response(null, { status }));
-  return () => services.fetch.mockImplementation(sendRequest);
+/** Answers every report with `status` and `body` until the returned function is called. */
+function answerReports(phone: Phone, status: number, body = '') {
+  return interceptRequests(phone, REPORT_PATH, () => new Response(body, { status }));
 }
 
 it('sends nothing without a seat', async () => {
@@ -51,7 +52,7 @@ it('is outside on returning to the foreground with an old sighting', async () =>
 
 it('retries a failed report in the foreground', async () => {
   const member = await startSeatedMember(library);
-  const restoreRequests = failRequests(member.phone, 503);
+  const restoreRequests = answerReports(member.phone, 503);
   await member.setBluetoothOn(false);
 
   restoreRequests();
@@ -64,7 +65,7 @@ it('retries a failed report in the foreground', async () => {
 it('retries a failed report at the periodic wake', async () => {
   const member = await startSeatedMember(library);
   await member.lockPhone();
-  const restoreRequests = failRequests(member.phone, 503);
+  const restoreRequests = answerReports(member.phone, 503);
   await member.leaveLibrary();
   await member.advanceToMinute(15);
 
@@ -77,12 +78,80 @@ it('retries a failed report at the periodic wake', async () => {
 
 it('drops a report for an assignment that the server does not know', async () => {
   const member = await startSeatedMember(library);
-  failRequests(member.phone, 404);
+  answerReports(member.phone, 404, JSON.stringify({ code: 'not_found', message: 'Not found' }));
 
   await member.setBluetoothOn(false);
   await member.advanceToMinute(1);
 
   expect(countReports(member.phone)).toBe(1);
+});
+
+it.each([404, 200])(
+  "keeps the seat when a proxy's page with status %i answers the report of a return",
+  async (status) => {
+    const member = await startSeatedMember(library);
+    await member.setBluetoothOn(false);
+    const restoreRequests = answerReports(member.phone, status, '<html>');
+    await member.setBluetoothOn(true);
+
+    restoreRequests();
+    await member.advanceToMinute(30);
+
+    expect(await member.getState()).toBe('active');
+  },
+);
+
+it('keeps the seat of a member who returns while signed out and signs in again', async () => {
+  const member = await startSeatedMember(library);
+  const { session } = member.phone.runtime;
+  await member.leaveLibrary();
+  await member.advanceToMinute(3);
+  await member.runAction(session.signOut);
+  await member.enterLibrary();
+
+  await member.runAction(() => session.signIn(library.getCredentials('new')));
+  await member.advanceToMinute(30);
+
+  expect(await member.getState()).toBe('active');
+});
+
+describe('when reading a permission fails at launch', () => {
+  const error = new Error('getStatus failed');
+
+  async function restartWithFailure() {
+    const member = await startSeatedMember(library);
+    await member.lockPhone();
+    const { permissions } = member.phone.services;
+    const getStatus = jest.spyOn(permissions, 'getStatus').mockRejectedValue(error);
+    await member.phone.restart();
+    getStatus.mockRestore();
+    return member;
+  }
+
+  it('still reports an exit', async () => {
+    const member = await restartWithFailure();
+
+    await member.leaveLibrary();
+    await member.advanceToMinute(10);
+
+    expect(await member.getState()).toBe('autoReleased');
+  });
+
+  it('records the error', async () => {
+    const member = await restartWithFailure();
+
+    expect(member.phone.services.crashReporter.recordError).toHaveBeenCalledWith(error);
+  });
+});
+
+it('records a failure to start the scanner', async () => {
+  const phone = await library.startPhone({ shouldRender: false });
+  const error = new Error('start failed');
+  jest.spyOn(phone.services.beaconScanner, 'start').mockRejectedValue(error);
+
+  await phone.restart();
+
+  expect(phone.services.crashReporter.recordError).toHaveBeenCalledWith(error);
 });
 
 it('treats a revoked location permission as a signal loss, with the beacon in range', async () => {
@@ -175,11 +244,10 @@ it('reports at the next launch an exit that happened while the phone was off', a
 
 it('reports a return that happens while the absence report is in flight', async () => {
   const member = await startSeatedMember(library);
-  const { fetch, beaconScanner } = member.phone.services;
-  const sendRequest = fetch.getMockImplementation()!;
-  fetch.mockImplementationOnce((request) => {
-    void beaconScanner.setBluetoothOn(true);
-    return sendRequest(request);
+  const restoreRequests = interceptRequests(member.phone, REPORT_PATH, (_, sendRequest) => {
+    restoreRequests();
+    void member.phone.services.beaconScanner.setBluetoothOn(true);
+    return sendRequest();
   });
 
   await member.setBluetoothOn(false);
@@ -187,4 +255,21 @@ it('reports a return that happens while the absence report is in flight', async 
 
   expect(countReports(member.phone)).toBe(2);
   expect(await member.getState()).toBe('active');
+});
+
+it('keeps the seat notices when the offline cache is lost and the seat cannot be read', async () => {
+  const member = await startSeatedMember(library);
+  await member.lockPhone();
+  await member.leaveLibrary();
+  await member.advanceToMinute(3);
+  member.phone.services.cacheStorage.entries.clear();
+  interceptRequests(member.phone, '/me/assignment', () => new Response('', { status: 503 }));
+
+  await member.phone.restart();
+  await member.advanceToMinute(10);
+
+  expect(member.getNotices()).toEqual([
+    [5, WARNING_TITLE],
+    [10, LEAVE_TITLE],
+  ]);
 });
