@@ -2,7 +2,9 @@ import type { OfflineCache } from '@/lib/offline-cache';
 import { refetchStaleQueries, resetMemberQueries } from '@/lib/query-client';
 import type { AppRuntime } from '@/providers/runtime-provider';
 import type { Unsubscribe } from '@/services/subscription';
-import { selectIsOnline } from '@/store/connectivity-store';
+import { selectIsOnline, type ConnectivityState } from '@/store/connectivity-store';
+
+import { PROBE_INTERVAL_MS } from './connectivity-monitor';
 
 /**
  * Keeps the query cache consistent with the session, the connection and the app's lifecycle.
@@ -10,6 +12,17 @@ import { selectIsOnline } from '@/store/connectivity-store';
  */
 export function startQuerySync(runtime: AppRuntime, offlineCache: OfflineCache): Unsubscribe {
   const { services, queryClient, session, connectivityStore } = runtime;
+  let lastReconnectionAt = -Infinity;
+
+  function refetchOnReconnection(state: ConnectivityState, previous: ConnectivityState): void {
+    if (!selectIsOnline(state) || selectIsOnline(previous)) return;
+    // If the connection fails for one route alone, each refetch causes another reconnection.
+    const now = services.clock.now();
+    const isRepeat = previous.hasNetwork && Math.abs(now - lastReconnectionAt) < PROBE_INTERVAL_MS;
+    if (isRepeat) return;
+    lastReconnectionAt = now;
+    void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+  }
 
   const subscriptions = [
     session.store.subscribe(({ member }, previous) => {
@@ -19,11 +32,7 @@ export function startQuerySync(runtime: AppRuntime, offlineCache: OfflineCache):
       if (member) void queryClient.invalidateQueries();
       void offlineCache.save();
     }),
-    connectivityStore.subscribe((state, previous) => {
-      if (selectIsOnline(state) && !selectIsOnline(previous)) {
-        void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
-      }
-    }),
+    connectivityStore.subscribe(refetchOnReconnection),
     services.lifecycle.subscribe((isForeground) => {
       if (isForeground) refetchStaleQueries(queryClient);
       else void offlineCache.save();

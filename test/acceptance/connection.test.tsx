@@ -3,6 +3,7 @@ import { act } from '@testing-library/react-native';
 import { PROBE_INTERVAL_MS } from '@/app/connectivity-monitor';
 import { createClientError } from '@/lib/api-error';
 import { setUpLibrary } from '@/test/support/library';
+import { DAY_MS } from '@/test/support/library-time';
 import { getRequestPaths, interceptRequests } from '@/test/support/requests';
 
 const OFFLINE_BANNER = /^Offline · updated today at \d\d:\d\d$/;
@@ -27,6 +28,17 @@ it('shows the cached Home with its time after a cold start offline', async () =>
   expect(phone.screen.getByRole('button', { name: 'Loans: 4' })).toBeOnTheScreen();
 });
 
+it('counts a cached loan as overdue once its due date passes offline', async () => {
+  const phone = await startOnHome();
+  expect(phone.screen.getByRole('button', { name: 'Overdue: 1' })).toBeOnTheScreen();
+  await act(() => phone.services.connectivity.setOnline(false));
+
+  // One loan is due on 12 March.
+  await library.advanceTime(3 * DAY_MS);
+
+  expect(await phone.screen.findByRole('button', { name: 'Overdue: 2' })).toBeOnTheScreen();
+});
+
 it('keeps the cached Home on screen while the server is unreachable', async () => {
   const phone = await startOnHome();
   interceptRequests(phone, /./, refuseConnection);
@@ -47,6 +59,20 @@ it('goes back online by itself when the server returns', async () => {
   await library.advanceTime(PROBE_INTERVAL_MS);
 
   expect(phone.screen.queryByText(/updated today/)).toBeNull();
+});
+
+it('does not refetch in a loop when the connection fails for one route alone', async () => {
+  const phone = await library.startPhone({ login: 'active', shouldRender: false });
+  const countRequests = () => getRequestPaths(phone).filter((path) => path === '/me/loans').length;
+  // The failures stop after 20 requests, so that a loop fails the test instead of hanging it.
+  interceptRequests(phone, '/me/loans', (_, sendRequest) =>
+    countRequests() > 20 ? sendRequest() : refuseConnection(),
+  );
+  phone.services.fetch.mockClear();
+
+  await phone.restart();
+
+  expect(countRequests()).toBeLessThanOrEqual(2);
 });
 
 it('refetches when the network returns', async () => {

@@ -7,6 +7,7 @@ import { gradients } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useHolds } from '@/hooks/use-holds';
 import { useLoans } from '@/hooks/use-loans';
+import { useToday } from '@/hooks/use-today';
 import { getErrorMessage } from '@/lib/api-error';
 import type { MyLibraryTab } from '@/lib/navigation';
 
@@ -36,6 +37,7 @@ export function AccountCounts({
 }): ReactElement {
   const loans = useLoans();
   const holds = useHolds();
+  const today = useToday();
 
   if (!loans.data || !holds.data) {
     const error = loans.error ?? holds.error;
@@ -54,7 +56,8 @@ export function AccountCounts({
     );
   }
 
-  const overdueCount = loans.data.filter((loan) => loan.isOverdue).length;
+  // `isOverdue` would be out of date in a cached loan.
+  const overdueCount = loans.data.filter((loan) => loan.dueDate < today).length;
 
   return (
     <View style={styles.row}>
