@@ -2,6 +2,7 @@ import { act, fireEvent, waitFor } from '@testing-library/react-native';
 
 import { themeColors } from '@/constants/colors';
 import { setUpLibrary } from '@/test/support/library';
+import { HOUR_MS } from '@/test/support/library-time';
 import { interceptRequests } from '@/test/support/requests';
 import { bookSeat, getAssignment, listFreeSeats } from '@/test/support/seats';
 
@@ -95,6 +96,32 @@ describe('sign-out', () => {
     expect(
       await phone.screen.findByText(/stays booked in your name until 14:00/),
     ).toBeOnTheScreen();
+  });
+
+  it('names the end of the seat when a step-out would last longer', async () => {
+    const assignment = await bookFreeSeat();
+    await library.advanceTime(3.5 * HOUR_MS);
+    const api = await library.createApiClient('active');
+    const params = { path: { assignment_id: assignment.id } };
+    await api.POST('/assignments/{assignment_id}/step-out', { params });
+    const phone = await openSettings();
+    await act(() => phone.services.connectivity.setOnline(false));
+
+    await phone.press('Sign out');
+
+    expect(await phone.screen.findByText(/stays booked/)).toHaveTextContent(/until 14:00/);
+  });
+
+  it('does not warn of a cached seat that has ended', async () => {
+    await bookFreeSeat();
+    const phone = await openSettings();
+    await act(() => phone.services.connectivity.setOnline(false));
+    await library.advanceTime(4 * HOUR_MS);
+
+    await phone.press('Sign out');
+
+    expect(await phone.screen.findByText('Sign out of Carrel?')).toBeOnTheScreen();
+    expect(phone.screen.queryByText(/^You have seat/)).toBeNull();
   });
 
   it('signs out and says so when the release fails', async () => {

@@ -7,7 +7,9 @@ import { useSignOut } from '@/features/auth/hooks/use-sign-out';
 import { useAssignment } from '@/hooks/use-assignment';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLibraryTimeZone } from '@/hooks/use-library-time-zone';
+import { useNow } from '@/hooks/use-now';
 import type { AssignmentResponse } from '@/lib/api-types.generated';
+import { getDeadline } from '@/lib/assignment-deadline';
 import { formatTime } from '@/utils/dates';
 
 interface SeatWarningProps {
@@ -16,7 +18,7 @@ interface SeatWarningProps {
 }
 
 function SeatWarning({ assignment, canRelease }: SeatWarningProps): ReactElement {
-  const endTime = formatTime(assignment.autoReleaseAt ?? assignment.endsAt, useLibraryTimeZone());
+  const endTime = formatTime(getDeadline(assignment), useLibraryTimeZone());
   const message = canRelease
     ? 'Signing out releases it for someone else.'
     : `You're offline, so it stays booked in your name until ${endTime}.`;
@@ -33,9 +35,12 @@ function SeatWarning({ assignment, canRelease }: SeatWarningProps): ReactElement
 
 export function SignOutButton(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const { data: assignment, refetch: refetchAssignment } = useAssignment();
+  const { data: cachedAssignment, refetch: refetchAssignment } = useAssignment();
+  const now = useNow();
   const isOnline = useIsOnline();
   const signOut = useSignOut();
+  const assignment =
+    cachedAssignment && getDeadline(cachedAssignment) > now ? cachedAssignment : null;
   const assignmentToRelease = assignment && isOnline ? assignment : null;
 
   function openSheet(): void {
