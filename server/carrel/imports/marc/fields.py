@@ -1,13 +1,12 @@
-"""Reads display text from MARC fields."""
+"""MARC fields and their display text."""
 
 import re
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass
 
-from pymarc import Field, Record
+from pymarc import Record
 
 from carrel.imports.text import clean_text
-
-FieldsByTag = Mapping[str, list[Field]]
 
 TRAILING_PUNCTUATION = " /:;,=،؛"
 # An initial, an ellipsis or an abbreviation, whose period is part of the text.
@@ -17,10 +16,37 @@ FINAL_PERIOD_PATTERN = re.compile(
 FINAL_PERIOD_CONTEXT_LENGTH = 6
 
 
-def group_fields(record: Record) -> dict[str, list[Field]]:
+@dataclass(slots=True)
+class Field:
+    """Several times cheaper to create than pymarc's `Field`, which dominated an import's time."""
+
+    # The value of a control field, or the indicators of a data field.
+    data: str
+    # Pairs of a code and its value.
+    subfields: Sequence[tuple[str, str]]
+
+    def get_value(self, subfield_code: str) -> str:
+        """Return the first subfield with `subfield_code`, or an empty string."""
+        for code, value in self.subfields:
+            if code == subfield_code:
+                return value
+        return ""
+
+
+FieldsByTag = Mapping[str, list[Field]]
+
+
+@dataclass(slots=True)
+class MarcRecord:
+    leader: str
+    fields: FieldsByTag
+
+
+def group_fields(record: Record) -> FieldsByTag:
     fields: dict[str, list[Field]] = {}
     for field in record.fields:
-        fields.setdefault(field.tag, []).append(field)
+        data = field.data or "".join(field.indicators or ())
+        fields.setdefault(field.tag, []).append(Field(data, field.subfields))
     return fields
 
 
@@ -29,7 +55,7 @@ def list_fields(fields: FieldsByTag, *tags: str) -> list[Field]:
 
 
 def get_control_value(fields: FieldsByTag, tag: str) -> str:
-    return (fields[tag][0].data or "") if tag in fields else ""
+    return fields[tag][0].data if tag in fields else ""
 
 
 def strip_punctuation(text: str) -> str:

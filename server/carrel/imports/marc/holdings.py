@@ -3,10 +3,8 @@
 import re
 from dataclasses import dataclass
 
-from pymarc import Field
-
 from carrel.catalog.records import CopyRecord, format_generated_barcode
-from carrel.imports.marc.fields import FieldsByTag, get_control_value, join_subfields
+from carrel.imports.marc.fields import Field, FieldsByTag, get_control_value, join_subfields
 from carrel.imports.text import clean_text
 from carrel.models.catalog import CopyStatus
 
@@ -51,7 +49,8 @@ def detect_copy_field(fields: FieldsByTag) -> CopyField:
     """Tag 952 is local, so it holds copies only if it has a barcode or the record is Koha's."""
     candidates = fields.get(KOHA_COPY_FIELD.tag)
     is_koha = candidates and (
-        any(KOHA_COPY_FIELD.barcode in field for field in candidates) or find_koha_id(fields)
+        any(field.get_value(KOHA_COPY_FIELD.barcode) for field in candidates)
+        or find_koha_id(fields)
     )
     return KOHA_COPY_FIELD if is_koha else STANDARD_COPY_FIELD
 
@@ -66,7 +65,7 @@ def find_call_number(fields: FieldsByTag, copy_field: CopyField) -> str:
 def list_copies(fields: FieldsByTag, copy_field: CopyField, record_id: str) -> list[CopyRecord]:
     copies = []
     for number, field in enumerate(fields.get(copy_field.tag, ()), start=1):
-        barcode = clean_text(field.get(copy_field.barcode) or "")
+        barcode = clean_text(field.get_value(copy_field.barcode))
         location = join_subfields(field, copy_field.location, ", ")
         status = get_koha_status(field) if copy_field is KOHA_COPY_FIELD else CopyStatus.AVAILABLE
         if status and (barcode or location):

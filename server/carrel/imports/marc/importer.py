@@ -5,15 +5,13 @@ from collections.abc import Iterator
 from contextlib import closing
 from hashlib import sha256
 
-from pymarc import Record
-
 from carrel.catalog.records import CatalogRecord, CopyRecord
 from carrel.catalog.text import fold_text
 from carrel.imports.catalog_batch import CatalogBatch, process_batches, write_batch
 from carrel.imports.errors import InvalidFileError, InvalidRecordError
 from carrel.imports.job import ImportJob
 from carrel.imports.key_store import KeyStore
-from carrel.imports.marc.fields import group_fields
+from carrel.imports.marc.fields import MarcRecord, group_fields
 from carrel.imports.marc.holdings import (
     HOLDINGS_TAGS,
     STANDARD_COPY_FIELD,
@@ -23,7 +21,7 @@ from carrel.imports.marc.holdings import (
     list_copies,
 )
 from carrel.imports.marc.mapping import MAPPED_TAGS, map_fields
-from carrel.imports.marc.reader import ReadResult, read_marc21, read_marcxml
+from carrel.imports.marc.reader import read_marc21, read_marcxml
 from carrel.imports.source import FileFormat
 from carrel.imports.text import MAX_KEY_LENGTH
 
@@ -35,6 +33,8 @@ DELETED_STATUS = "d"
 SKIPPED_NOTE = "Holdings or authority records skipped"
 DELETED_NOTE = "Records marked as deleted, and so left out of the catalog"
 NO_COPIES_NOTE = "Records without copies (set the copy field if it is not 852 or 952)"
+
+ReadResult = MarcRecord | InvalidRecordError
 
 
 async def import_marc(job: ImportJob) -> None:
@@ -56,7 +56,12 @@ async def import_marc(job: ImportJob) -> None:
 
 def read_entries(job: ImportJob) -> Iterator[ReadResult]:
     if job.source.format is FileFormat.MARCXML:
-        return read_marcxml(job.source.stream)
+        return (
+            entry
+            if isinstance(entry, InvalidRecordError)
+            else MarcRecord(str(entry.leader), group_fields(entry))
+            for entry in read_marcxml(job.source.stream)
+        )
     copy_field = job.options.copy_field or STANDARD_COPY_FIELD
     return read_marc21(job.source.stream, {*MAPPED_TAGS, *HOLDINGS_TAGS, copy_field.tag})
 
@@ -83,11 +88,11 @@ class MarcBatchBuilder:
         except InvalidRecordError as error:
             self.job.result.add_error(str(error), self.position)
 
-    def add_record(self, batch: CatalogBatch, marc_record: Record) -> None:
+    def add_record(self, batch: CatalogBatch, marc_record: MarcRecord) -> None:
         if marc_record.leader[6] in NON_BIBLIOGRAPHIC_TYPES:
             self.note_counts[SKIPPED_NOTE] += 1
             return
-        fields = group_fields(marc_record)
+        fields = marc_record.fields
         record_id = find_record_id(fields)
         if marc_record.leader[5] == DELETED_STATUS:
             self.note_counts[DELETED_NOTE] += 1

@@ -3,12 +3,13 @@
 import re
 from collections.abc import Iterable
 
-from pymarc import Field, Record
+from pymarc import Record
 
 from carrel.catalog.lexemes import SUBTITLE_SEPARATOR
 from carrel.catalog.records import SUBDIVISION_SEPARATOR, CatalogRecord
 from carrel.imports.errors import InvalidRecordError
 from carrel.imports.marc.fields import (
+    Field,
     FieldsByTag,
     format_first,
     format_parts,
@@ -51,7 +52,8 @@ def map_record(record: Record, record_id: str) -> CatalogRecord:
 
 
 def map_fields(fields: FieldsByTag, record_id: str) -> CatalogRecord:
-    imprints = [field for field in fields.get("264", ()) if field.indicator2 == "1"]
+    # A second indicator of 1 marks the publication, as opposed to the copyright or printing.
+    imprints = [field for field in fields.get("264", ()) if field.data[1:] == "1"]
     imprints += list_fields(fields, "260", "264")
     record = CatalogRecord(
         record_id=record_id,
@@ -86,7 +88,7 @@ def group_original_fields(fields: FieldsByTag) -> FieldsByTag:
     """Group the original-script fields by the tag that their subfield 6 links to."""
     originals: dict[str, list[Field]] = {}
     for field in fields[ORIGINAL_SCRIPT_TAG]:
-        originals.setdefault((field.get("6") or UNLINKED)[:3], []).append(field)
+        originals.setdefault(field.get_value("6")[:3], []).append(field)
     return originals
 
 
@@ -110,7 +112,7 @@ def list_subjects(fields: FieldsByTag) -> list[str]:
 
 def list_isbns(fields: FieldsByTag) -> list[str]:
     """Check digits are not verified: a misprinted ISBN is still the one on the book."""
-    values = [value for field in fields.get("020", ()) for value in field.get_subfields("a")]
+    values = [field.get_value("a") for field in fields.get("020", ())]
     return list_unique(ISBN_PATTERN.findall(" ".join(values).replace("-", "").upper()))
 
 

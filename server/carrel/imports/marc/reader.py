@@ -10,32 +10,25 @@ from io import BufferedIOBase
 
 from lxml import etree
 from pymarc import Field, Indicators, Leader, Record, Subfield
-from pymarc.exceptions import PymarcException, RecordLengthInvalid
 
 from carrel.imports.errors import InvalidFileError, InvalidRecordError
+from carrel.imports.marc.fields import MarcRecord
+from carrel.imports.marc.iso2709 import LEADER_LENGTH, parse_marc21
 
 BLOCK_BYTES = 256 * 1024
 MAX_RECORD_BYTES = 10 * 1024 * 1024
-LEADER_LENGTH = 24
 
 RECORD_TERMINATOR_PATTERN = re.compile(b"\x1d")
-DIRECTORY_ENTRY_PATTERN = re.compile(b".{12}", re.DOTALL)
-ESCAPE = b"\x1b"
-# What Latin-1 text looks like when read as MARC-8: an unassigned byte, or é as a caron on a
-# character that never has one.
-INVALID_MARC8_PATTERN = re.compile(
-    rb"[\xaf\xbb\xbe\xbf\xc9-\xdf\xfc\xfd\xff]|\xe9[ ,.\x1e\x1fbfmpqvx]"
-)
 
 XML_ENCODING_PATTERN = re.compile(rb"""<\?xml[^>]*encoding=["']([\w.-]+)""")
 XML_RECORD_START_PATTERN = re.compile(rb"<([\w.-]+:)?record(?:\s[^>]*)?>")
 XML_RECORD_END_PATTERN = re.compile(rb"</(?:[\w.-]+:)?record\s*>")
 
-ReadResult = Record | InvalidRecordError
 
-
-def read_marc21(file: BufferedIOBase, tags: Iterable[str]) -> Iterator[ReadResult]:
-    """Yield each record, or the error that it has. Decoding only `tags` halves the time."""
+def read_marc21(
+    file: BufferedIOBase, tags: Iterable[str]
+) -> Iterator[MarcRecord | InvalidRecordError]:
+    """Yield each record with only the fields in `tags`, or the error that it has."""
     encoded_tags = {tag.encode() for tag in tags}
     for chunk in split_stream(file, RECORD_TERMINATOR_PATTERN):
         # Some systems write a newline between records, or pad the file.
@@ -46,7 +39,7 @@ def read_marc21(file: BufferedIOBase, tags: Iterable[str]) -> Iterator[ReadResul
                 yield error
 
 
-def read_marcxml(file: BufferedIOBase) -> Iterator[ReadResult]:
+def read_marcxml(file: BufferedIOBase) -> Iterator[Record | InvalidRecordError]:
     """Yield each record, or the error that it has."""
     parser = None
     for chunk in split_stream(file, XML_RECORD_END_PATTERN):
@@ -67,40 +60,6 @@ def split_stream(file: BufferedIOBase, separator: re.Pattern[bytes]) -> Iterator
         if len(remainder) > MAX_RECORD_BYTES:
             raise InvalidFileError("A record is larger than 10 MB")
     yield remainder
-
-
-def parse_marc21(data: bytes, tags: set[bytes]) -> Record:
-    """Give pymarc a leader with the true encoding, and a directory that lists only `tags`."""
-    try:
-        length, base_address = int(data[:5]), int(data[12:17])
-        if len(data) != length:
-            raise RecordLengthInvalid
-        entries = DIRECTORY_ENTRY_PATTERN.findall(data, LEADER_LENGTH, base_address - 1)
-        directory = b"".join([entry for entry in entries if entry[:3] in tags])
-        content = data[base_address - 1 :]
-        leader = b"00000%b%b22%05d   4500" % (
-            data[5:9],
-            b"a" if has_utf8_encoding(content, data[9:10]) else b" ",
-            LEADER_LENGTH + len(directory) + 1,
-        )
-        return Record(leader + directory + content, hide_utf8_warnings=True)
-    except (PymarcException, ValueError, IndexError) as error:
-        raise InvalidRecordError("The record is damaged or incomplete") from error
-
-
-def has_utf8_encoding(data: bytes, encoding_flag: bytes) -> bool:
-    """Choose between UTF-8 and MARC-8 by the bytes, because Leader/09 is often wrong."""
-    if data.isascii():
-        return ESCAPE not in data
-    try:
-        data.decode()
-    except UnicodeDecodeError as error:
-        if encoding_flag == b"a":
-            raise InvalidRecordError("The leader says UTF-8, but the text is not UTF-8") from error
-        if ESCAPE not in data and INVALID_MARC8_PATTERN.search(data):
-            raise InvalidRecordError("The text is neither MARC-8 nor UTF-8") from error
-        return False
-    return True
 
 
 def create_xml_parser(prolog: bytes) -> etree.XMLParser:
