@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { showToast } from '@/lib/toast';
 import { useRuntime } from '@/providers/runtime-provider';
 import {
   findMissingPermission,
@@ -16,10 +17,17 @@ export interface Permissions extends Pick<PermissionState, 'statuses' | 'request
 export function usePermissions(): Permissions {
   const { permissionStore, services } = useRuntime();
   const { statuses, requestPermission } = useStore(permissionStore);
+
+  function openSystemSettings(): void {
+    services.permissions
+      .openSettings()
+      .catch(() => showToast({ type: 'error', title: "Couldn't open settings" }));
+  }
+
   return {
     statuses,
     missingPermission: statuses && findMissingPermission(statuses),
     requestPermission,
-    openSystemSettings: () => void services.permissions.openSettings(),
+    openSystemSettings,
   };
 }

@@ -3,9 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PermissionService, PermissionStatus } from '@/services/permission-service';
 
 /** The permissions without which a phone cannot tell that it left the library. */
-export const DETECTION_PERMISSIONS = ['bluetooth', 'location', 'backgroundLocation'] as const;
+const DETECTION_PERMISSIONS = ['bluetooth', 'location', 'backgroundLocation'] as const;
 /** The permissions that booking needs, in the order of the onboarding. */
-export const REQUIRED_PERMISSIONS = [...DETECTION_PERMISSIONS, 'notifications'] as const;
+const REQUIRED_PERMISSIONS = [...DETECTION_PERMISSIONS, 'notifications'] as const;
 export const SEAT_PERMISSIONS = [...REQUIRED_PERMISSIONS, 'exactAlarms'] as const;
 
 export type RequiredPermission = (typeof REQUIRED_PERMISSIONS)[number];

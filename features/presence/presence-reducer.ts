@@ -3,7 +3,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { PresenceState } from '@/store/presence-store';
 
 export const SIGHTING_MAX_AGE_MS = millisecondsInMinute;
-export const ARRIVAL_INTERVAL_MS = 6 * millisecondsInHour;
+const ARRIVAL_INTERVAL_MS = 6 * millisecondsInHour;
 
 /** This phone became the reporting device of `assignmentId`, or of none. */
 interface AssignmentChange {

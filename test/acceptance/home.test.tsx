@@ -102,6 +102,16 @@ describe('library card', () => {
     await waitFor(() => expect(phone.services.brightness.isMaximized()).toBe(false));
   });
 
+  it('records a failure to change the brightness', async () => {
+    const phone = await openCard();
+    const error = new Error('restore failed');
+    jest.spyOn(phone.services.brightness, 'restore').mockRejectedValueOnce(error);
+
+    await act(() => phone.services.lifecycle.setForeground(false));
+
+    expect(phone.services.crashReporter.recordError).toHaveBeenCalledWith(error);
+  });
+
   it('restores the brightness when the app leaves the foreground', async () => {
     const phone = await openCard();
 

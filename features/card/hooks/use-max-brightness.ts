@@ -6,13 +6,13 @@ import { useRuntime } from '@/providers/runtime-provider';
 
 /** Keeps the screen at full brightness while it is focused and the app is in the foreground. */
 export function useMaxBrightness(): void {
-  const { brightness } = useRuntime().services;
+  const { brightness, crashReporter } = useRuntime().services;
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
 
   useEffect(() => {
     if (!isFocused || !isAppActive) return;
-    void brightness.maximize();
-    return () => void brightness.restore();
-  }, [brightness, isFocused, isAppActive]);
+    brightness.maximize().catch(crashReporter.recordError);
+    return () => void brightness.restore().catch(crashReporter.recordError);
+  }, [brightness, crashReporter, isFocused, isAppActive]);
 }

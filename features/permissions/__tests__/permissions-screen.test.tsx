@@ -98,6 +98,15 @@ it('links a blocked permission to the system settings', async () => {
   expect(phone.services.permissions.store.getState().settingsOpenCount).toBe(1);
 });
 
+it('says so when the system settings do not open', async () => {
+  const phone = await openSeats({ bluetooth: 'blocked' });
+  jest.spyOn(phone.services.permissions, 'openSettings').mockRejectedValue(new Error('failed'));
+
+  await phone.press('Open settings');
+
+  expect(phone.screen.getByText("Couldn't open settings")).toBeOnTheScreen();
+});
+
 it('moves on when the member returns from the system settings', async () => {
   const phone = await openSeats({ bluetooth: 'blocked' });
   await phone.screen.findByText("Bluetooth isn't allowed");
