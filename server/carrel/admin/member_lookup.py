@@ -5,7 +5,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from carrel.auth.members import save_member
 from carrel.core.errors import NotFoundError
-from carrel.library_system.errors import LibrarySystemUnavailableError
+from carrel.library_system.errors import LibrarySystemUnavailableError, MemberNotFoundError
 from carrel.library_system.protocol import LibrarySystem
 from carrel.models.member import Member
 
@@ -23,8 +23,10 @@ async def refresh_member(
     """
     try:
         profile = await library_system.get_member(library_id)
+    except MemberNotFoundError:
+        raise NotFoundError(f"No member found with the library ID {library_id}") from None
     except LibrarySystemUnavailableError:
-        # An unknown library ID raises this too.
+        # The standalone backend raises this for an unknown library ID too.
         member = await find_stored_member(session, library_id)
         if member is None:
             raise NotFoundError(

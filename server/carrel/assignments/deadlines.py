@@ -1,11 +1,11 @@
 """Ends assignments at their deadline. Requests and the worker call the same functions."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, update
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from carrel.assignments import rules
@@ -49,15 +49,3 @@ async def lock_assignment(
         raise AssignmentNotFoundError
     await apply_deadlines(session, details, now, time_zone)
     return details[0]
-
-
-async def anonymize_assignments(session: AsyncSession, now: datetime, retention_days: int) -> None:
-    """Remove whatever identifies the member from assignments that ended long enough ago."""
-    await session.exec(
-        update(SeatAssignment)
-        .where(
-            col(SeatAssignment.ended_at) <= now - timedelta(days=retention_days),
-            col(SeatAssignment.member_id).is_not(None),
-        )
-        .values(member_id=None, reporting_device_id=None, staff_note=None)
-    )

@@ -36,6 +36,11 @@ class AssignmentEndedError(ConflictError):
     message = "This seat is no longer yours"
 
 
+class AssignmentMovedError(ConflictError):
+    code = "assignment_moved"
+    message = "This member has moved to another seat, so nothing was released"
+
+
 class ExtensionLimitError(ConflictError):
     code = "extension_limit"
     message = "You've used both extensions"

@@ -9,7 +9,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from carrel.assignments import rules
 from carrel.assignments.booking import book_seat
 from carrel.assignments.deadlines import lock_assignment
-from carrel.assignments.errors import AlreadyAssignedError, AssignmentEndedError
+from carrel.assignments.errors import (
+    AlreadyAssignedError,
+    AssignmentEndedError,
+    AssignmentMovedError,
+)
 from carrel.assignments.queries import AssignmentDetail
 from carrel.assignments.service import save_assignment
 from carrel.auth.errors import MemberSuspendedError
@@ -34,13 +38,21 @@ async def assign_seat_by_staff(
 
 
 async def release_assignment_by_staff(
-    session: AsyncSession, assignment_id: int, note: str, now: datetime, time_zone: ZoneInfo
+    session: AsyncSession,
+    assignment_id: int,
+    note: str,
+    now: datetime,
+    time_zone: ZoneInfo,
+    expected_seat_id: int | None = None,
 ) -> AssignmentDetail:
     """End the assignment. The member sees `note` as the reason."""
     note = clean_name(note, "The reason", MAX_NOTE_LENGTH)
     detail = await lock_assignment(session, assignment_id, None, now, time_zone)
     if detail.assignment.ended_at:
         raise AssignmentEndedError("This seat has already been released")
+    # A move keeps the assignment's id, so a stale page can refer to the previous seat.
+    if expected_seat_id not in (None, detail.seat.id):
+        raise AssignmentMovedError
     rules.end_assignment(detail.assignment, EndReason.RELEASED_BY_STAFF, now)
     detail.assignment.staff_note = note
     await save_assignment(session, detail)

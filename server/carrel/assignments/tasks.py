@@ -2,7 +2,7 @@
 
 from celery import shared_task
 
-from carrel.assignments import deadlines
+from carrel.assignments import deadlines, retention
 from carrel.core.context import AppContext, run_job
 from carrel.rooms import occupancy
 
@@ -18,7 +18,7 @@ async def summarize_and_anonymize(context: AppContext) -> None:
     now, settings = context.clock.now(), context.settings
     async with context.session_factory.begin() as session:
         await occupancy.summarize_occupancy(session, now, settings.library_time_zone)
-        await deadlines.anonymize_assignments(session, now, settings.assignment_retention_days)
+        await retention.anonymize_assignments(session, now, settings.assignment_retention_days)
 
 
 @shared_task(name="assignments.apply_deadlines")

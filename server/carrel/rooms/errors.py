@@ -12,7 +12,7 @@ class SeatNotFoundError(NotFoundError):
 
 
 class DuplicateError(ConflictError):
-    """A name, label, position or beacon key is already in use. Shown to staff."""
+    """A name, label or position is already in use. Shown to staff."""
 
     code = "duplicate"
 

@@ -26,6 +26,17 @@ async def get_room(session: AsyncSession, room_id: int) -> Room:
     return room
 
 
+async def lock_room(session: AsyncSession, room_id: int) -> Room:
+    """Serialize edits of one room. FOR NO KEY UPDATE does not block foreign key checks."""
+    room = await get_room(session, room_id)
+    await session.refresh(room, with_for_update={"key_share": True})
+    return room
+
+
+async def load_rooms(session: AsyncSession) -> Sequence[Room]:
+    return (await session.exec(select(Room).order_by(col(Room.id)))).all()
+
+
 def is_seat_holder(now: datetime) -> ColumnElement[bool]:
     return (col(SeatAssignment.seat_id) == Seat.id) & is_assignment_current(now)
 

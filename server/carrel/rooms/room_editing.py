@@ -3,7 +3,7 @@
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
-from sqlmodel import col, select, update
+from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from carrel.core.errors import InvalidRequestError
@@ -13,15 +13,19 @@ from carrel.rooms.changes import announce_room_change
 from carrel.rooms.errors import DuplicateError
 from carrel.rooms.hours import ONE_DAY, calculate_opening_state
 from carrel.rooms.names import clean_name
-from carrel.rooms.queries import get_room
+from carrel.rooms.queries import get_room, load_rooms, lock_room
 from carrel.rooms.seat_editing import require_unused
 
 MAX_ROOM_NAME_LENGTH = 80
 MAX_EXCEPTION_DAYS = 366
+# The advisory lock that serializes the check for a duplicate name with the write.
+ROOM_NAME_LOCK_KEY = 7010
 
 
 async def find_room_by_name(session: AsyncSession, name: str) -> Room | None:
-    return (await session.exec(select(Room).where(Room.name == name))).first()
+    """Ignore letter case, as the imports do."""
+    rooms = await load_rooms(session)
+    return next((room for room in rooms if room.name.casefold() == name.casefold()), None)
 
 
 async def save_room(
@@ -34,9 +38,10 @@ async def save_room(
 ) -> Room:
     """Update the room's name and default hours, or create a room if `room_id` is None."""
     name = clean_name(name, "A room's name", MAX_ROOM_NAME_LENGTH)
-    namesake = await find_room_by_name(session, name)
-    if namesake and namesake.id != room_id:
-        raise DuplicateError(f"There is already a room named {name}")
+    await session.exec(select(func.pg_advisory_xact_lock(ROOM_NAME_LOCK_KEY)))
+    existing_room = await find_room_by_name(session, name)
+    if existing_room and existing_room.id != room_id:
+        raise DuplicateError(f"There is already a room named {existing_room.name}")
     room = await get_room(session, room_id) if room_id else Room(name=name, **hours._asdict())
     room.name = name
     room.opens_at, room.closes_at = hours
@@ -93,12 +98,6 @@ async def delete_room(session: AsyncSession, room_id: int, now: datetime) -> Non
     await session.delete(room)
     await session.flush()
     await announce_room_change(session, room_id)
-
-
-async def lock_room(session: AsyncSession, room_id: int) -> Room:
-    room = await get_room(session, room_id)
-    await session.refresh(room, with_for_update={"key_share": True})
-    return room
 
 
 async def apply_hours(

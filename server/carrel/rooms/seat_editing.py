@@ -14,7 +14,7 @@ from carrel.models.room import Seat, SeatFeature
 from carrel.rooms.changes import announce_room_change
 from carrel.rooms.errors import DuplicateError, SeatInUseError
 from carrel.rooms.names import clean_name
-from carrel.rooms.queries import get_room
+from carrel.rooms.queries import lock_room
 
 MAX_LABEL_LENGTH = 12
 MAX_POSITION = 200
@@ -71,7 +71,6 @@ def check_layout(seats: Collection[Seat]) -> None:
 
 
 async def load_seats_by_label(session: AsyncSession, room_id: int) -> dict[str, Seat]:
-    await get_room(session, room_id)
     seats = await session.exec(select(Seat).where(Seat.room_id == room_id))
     return {seat.label: seat for seat in seats}
 
@@ -80,6 +79,7 @@ async def save_seats(
     session: AsyncSession, room_id: int, inputs: Sequence[SeatInput]
 ) -> list[Seat]:
     """Create or update seats by label. Other seats of the room stay."""
+    await lock_room(session, room_id)
     seats_by_label = await load_seats_by_label(session, room_id)
     saved_seats = []
     for seat_input in inputs:
@@ -111,6 +111,7 @@ async def add_seat_block(session: AsyncSession, room_id: int, block: SeatBlock) 
         )
         for index in range(block.row_count * block.column_count)
     ]
+    await lock_room(session, room_id)
     seats_by_label = await load_seats_by_label(session, room_id)
     for seat_input in inputs:
         if seat_input.label in seats_by_label:

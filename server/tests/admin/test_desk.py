@@ -55,6 +55,22 @@ async def test_scanning_another_card_changes_the_borrower(staff, session):
     assert response.url.path == f"/admin/check-out/{next_member.id}"
 
 
+async def test_scanning_the_card_of_a_new_member_changes_the_borrower(staff, session):
+    member = await create_member(session)
+
+    response = await staff.post(f"/check-out/{member.id}", barcode=ACTIVE_LOGIN.library_id)
+
+    assert f"Check out to {ACTIVE_LOGIN.name}" in get_text(response)
+
+
+async def test_check_out_names_an_unknown_barcode(staff, session):
+    member = await create_member(session)
+
+    response = await staff.post(f"/check-out/{member.id}", barcode="B404")
+
+    assert "No copy has the barcode B404" in get_text(response)
+
+
 async def test_enter_alone_ends_the_check_out(staff, session):
     member = await create_member(session)
 

@@ -152,6 +152,28 @@ async def test_empty_form_never_causes_a_server_error(app, staff, session, conte
     assert {response.status_code for response in responses} <= {200, 400, 404, 422}
 
 
+@pytest.mark.parametrize(
+    "query",
+    [
+        {"page": 0},
+        {"page": -1},
+        {"page": "x"},
+        {"page": 2**63},
+        {"pageSize": 0},
+        {"pageSize": -1},
+        {"sortBy": "unknown"},
+        {"sortBy": "name.unknown", "sort": "sideways"},
+    ],
+    ids=str,
+)
+async def test_malformed_list_query_never_causes_a_server_error(staff, session, query):
+    await create_member(session)
+
+    responses = [await staff.get(path, **query) for path in [*LIST_PATHS, "/catalog"]]
+
+    assert {response.status_code for response in responses} <= {200, 400, 404}
+
+
 async def test_database_outage_gets_a_page(staff, context):
     def refuse_connection(*_):
         raise DatabaseConnectionError("cannot connect to PostgreSQL")

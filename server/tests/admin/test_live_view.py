@@ -1,8 +1,10 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 
 from carrel.admin.retention import apply_retention
+from carrel.library_system.errors import MemberNotFoundError
 from dev.demo.members import ACTIVE_LOGIN
 from tests.admin.staff_client import get_field_value, get_rows, get_text
 from tests.factories.members import create_member
@@ -70,6 +72,17 @@ async def test_stale_page_does_not_release_the_next_member(staff, session, clock
     assert next_assignment.ended_at is None
 
 
+async def test_stale_page_does_not_release_a_member_who_has_moved(staff, session, seat, assignment):
+    assignment.seat_id = (await create_seat(session, room_id=seat.room_id)).id
+    await session.commit()
+
+    response = await release_seat(staff, seat, assignment, "Left unattended")
+
+    await session.refresh(assignment)
+    assert assignment.ended_at is None
+    assert "moved to another seat" in get_text(response)
+
+
 async def test_release_is_logged(staff, seat, assignment):
     await release_seat(staff, seat, assignment, "Left unattended")
 
@@ -96,6 +109,13 @@ async def test_seat_can_be_assigned_to_a_member_who_never_signed_in(staff, seat)
     response = await assign_seat(staff, seat, ACTIVE_LOGIN.library_id)
 
     assert f"Assigned seat A-14 to {ACTIVE_LOGIN.name} until 14:00" in get_text(response)
+
+
+async def test_card_that_the_library_system_has_deleted_is_refused(staff, app, seat, member):
+    with patch.object(app.state.library_system, "get_member", side_effect=MemberNotFoundError):
+        response = await assign_seat(staff, seat, member.library_id)
+
+    assert f"No member found with the library ID {member.library_id}" in get_text(response)
 
 
 async def test_member_with_a_seat_gets_no_second_one(staff, session, member, assignment):

@@ -24,6 +24,7 @@ BLOCK_FIELDS = {
     "label_prefix": "A-",
     "first_number": 1,
 }
+BEACON_FIELDS = {"uuid": BEACON_UUID, "major": 1, "minor": 7, "zone": "room"}
 USUAL_WEEK = {f"days-{weekday}-mode": "usual" for weekday in range(7)}
 
 
@@ -37,6 +38,12 @@ async def test_refused_room_keeps_what_was_typed(staff, room):
 
     assert "There is already a room named North" in get_text(response)
     assert get_field_value(response, "opens_at") == "07:15"
+
+
+async def test_room_name_that_differs_only_in_case_is_refused(staff, room):
+    response = await staff.post("/rooms/new", name="NORTH", opens_at="09:00", closes_at="22:00")
+
+    assert "There is already a room named North" in get_text(response)
 
 
 async def test_room_can_be_renamed(staff, session, room):
@@ -92,6 +99,15 @@ async def test_exception_in_the_past_is_refused(staff, room):
     response = await staff.post(f"/rooms/{room.id}/hours/exceptions", **fields)
 
     assert "These dates are in the past" in get_text(response)
+
+
+async def test_exception_that_runs_past_midnight_is_still_listed(staff, session):
+    yesterday = date(2027, 2, 28)
+    room = await create_room(session, dated_hours={yesterday: DailyHours(time(12), time(11))})
+
+    response = await staff.get(f"/rooms/{room.id}/hours")
+
+    assert "Sun 28 Feb 12:00 to 11:00 the next day" in get_text(response)
 
 
 async def test_exception_can_be_removed(staff, session):
@@ -156,12 +172,21 @@ async def test_beacon_shows_its_last_booking(staff, session, clock):
     assert "Today 10:00" in get_rows(await staff.get("/beacons"))[-1]
 
 
-async def test_saving_a_known_beacon_moves_it(staff, session, room):
-    await create_beacon(session, minor=7)
+async def test_beacon_can_be_moved(staff, session, room):
+    beacon = await create_beacon(session, minor=7)
 
-    await staff.post("/beacons", uuid=BEACON_UUID, major=1, minor=7, zone="room", room_id=room.id)
+    await staff.post(f"/beacons?beacon={beacon.id}", **BEACON_FIELDS, room_id=room.id)
 
     assert (await session.exec(select(Beacon.room_id))).all() == [room.id]
+
+
+async def test_adding_a_registered_beacon_is_refused(staff, session, room):
+    await create_beacon(session, minor=7)
+
+    response = await staff.post("/beacons", **BEACON_FIELDS, room_id=room.id)
+
+    assert (await session.exec(select(Beacon.room_id))).all() == [None]
+    assert "Beacon 1 / 7 is already registered" in get_text(response)
 
 
 async def test_malformed_uuid_gets_an_error_at_its_field(staff):

@@ -6,7 +6,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from carrel.assignments import tasks
-from carrel.assignments.deadlines import anonymize_assignments
+from carrel.assignments.retention import anonymize_assignments
 from dev.settings import build_dev_environment
 from tests.factories.rooms import create_assignment, create_ended_assignment, create_seat
 from tests.factories.seat_client import format_time, get_refusal, parse_time

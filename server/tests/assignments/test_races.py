@@ -7,25 +7,13 @@ from sqlmodel import select
 
 from carrel.assignments.booking import book_seat
 from carrel.models.assignment import SeatAssignment, is_assignment_open
-from dev.processes import wait_until
+from tests.factories.locks import wait_until_blocked
 from tests.factories.rooms import create_seat
 from tests.factories.seat_client import SEOUL, get_refusal, parse_time
 
 
 async def list_open_assignments(session):
     return (await session.exec(select(SeatAssignment).where(is_assignment_open()))).all()
-
-
-async def wait_until_blocked(context):
-    async def is_blocked():
-        async with context.engine.connect() as connection:
-            result = await connection.exec_driver_sql(
-                "SELECT 1 FROM pg_stat_activity "
-                "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-            )
-            return result.first() is not None
-
-    await wait_until(is_blocked)
 
 
 async def lose_race(context, session, winner, seat, request):

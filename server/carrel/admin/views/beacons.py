@@ -1,5 +1,6 @@
 """The beacons, with when each was last used for a booking."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqladmin import BaseView, expose
@@ -8,10 +9,10 @@ from starlette.responses import Response
 
 from carrel.admin.forms import BeaconForm, build_room_choices
 from carrel.admin.staff_request import StaffRequest, open_staff_request
-from carrel.admin.views.rooms import load_rooms
 from carrel.core.errors import NotFoundError
 from carrel.models.room import Beacon
 from carrel.rooms.beacons import list_beacon_usage, save_beacon
+from carrel.rooms.queries import load_rooms
 
 
 class BeaconsView(BaseView):
@@ -31,8 +32,9 @@ class BeaconsView(BaseView):
             known_uuid = str(usages[0].beacon.uuid) if usages else ""
             form = BeaconForm(staff.form_data, obj=edited_beacon, uuid=known_uuid)
             form.room_id.choices = build_room_choices(rooms, "No room")
-            if staff.is_post and form.validate():
-                await save_form(staff, form)
+            other_beacons = [beacon for beacon in beacons.values() if beacon is not edited_beacon]
+            if staff.is_post and form.validate() and validate_unique_key(form, other_beacons):
+                await save_beacon_form(staff, form)
                 return staff.redirect("edit_beacons")
             return await staff.render(
                 "beacons.html",
@@ -54,7 +56,17 @@ class BeaconsView(BaseView):
             return staff.redirect("edit_beacons")
 
 
-async def save_form(staff: StaffRequest, form: BeaconForm) -> None:
+def validate_unique_key(form: BeaconForm, other_beacons: Sequence[Beacon]) -> bool:
+    """`save_beacon` updates by key, so a mistyped number would otherwise move another beacon."""
+    major, minor = form.data["major"], form.data["minor"]
+    other_keys = {(beacon.uuid, beacon.major, beacon.minor) for beacon in other_beacons}
+    if (UUID(form.data["uuid"]), major, minor) in other_keys:
+        form.minor.errors = [f"Beacon {major} / {minor} is already registered"]
+        return False
+    return True
+
+
+async def save_beacon_form(staff: StaffRequest, form: BeaconForm) -> None:
     data = form.data
     beacon = await save_beacon(
         staff.session,

@@ -9,11 +9,12 @@ from starlette.responses import Response
 from carrel.admin.circulation_queries import find_copy, get_member, list_member_loans
 from carrel.admin.formatting import format_count, format_day
 from carrel.admin.forms import BarcodeForm, LibraryIdForm
-from carrel.admin.member_lookup import find_stored_member, refresh_member
+from carrel.admin.member_lookup import refresh_member
 from carrel.admin.staff_request import StaffRequest, open_staff_request
 from carrel.admin.template_helpers import has_circulation_desk
-from carrel.circulation.errors import CopyHeldError
+from carrel.circulation.errors import CopyHeldError, CopyNotFoundError
 from carrel.circulation.service import CheckInResult, check_in_copy, check_out_copy
+from carrel.core.errors import NotFoundError
 from carrel.holds.queries import list_active_holds
 from carrel.library_system.dependencies import get_library_system
 from carrel.models.staff import StaffAction
@@ -53,7 +54,7 @@ class CheckOutView(DeskView):
             if staff.is_post and form.validate():
                 async with staff.report_refusal():
                     try:
-                        return await handle_scan(staff, member_id, form)
+                        return await handle_check_out_scan(staff, member_id, form)
                     except CopyHeldError:
                         held_barcode = form.barcode.data
                         raise
@@ -77,7 +78,7 @@ class CheckInView(DeskView):
             form = BarcodeForm(staff.form_data)
             if staff.is_post and form.validate():
                 async with staff.report_refusal():
-                    await check_in(staff, form.data["barcode"])
+                    await handle_check_in_scan(staff, form.data["barcode"])
                     return staff.redirect("return_copies")
             recent_actions = await staff.session.exec(
                 select(StaffAction)
@@ -99,12 +100,16 @@ async def start_check_out(staff: StaffRequest, library_id: str) -> Response:
     return staff.redirect("lend_copies", member_id=member.id)
 
 
-async def handle_scan(staff: StaffRequest, member_id: int, form: BarcodeForm) -> Response:
+async def handle_check_out_scan(staff: StaffRequest, member_id: int, form: BarcodeForm) -> Response:
     """Lend the copy, or go to the next borrower if the scan is a library card."""
     session, barcode = staff.session, form.data["barcode"]
-    if not await find_copy(session, barcode) and await find_stored_member(session, barcode):
+    if await find_copy(session, barcode) is None:
+        # Release the connection before the request to the library system.
         await session.rollback()
-        return await start_check_out(staff, barcode)
+        try:
+            return await start_check_out(staff, barcode)
+        except NotFoundError:
+            raise CopyNotFoundError(barcode) from None
     member = await get_member(session, member_id)
     loan = await check_out_copy(
         session, barcode, member, staff.now, staff.time_zone, override_hold=form.override_hold.data
@@ -116,7 +121,7 @@ async def handle_scan(staff: StaffRequest, member_id: int, form: BarcodeForm) ->
     return staff.redirect("lend_copies", member_id=member_id)
 
 
-async def check_in(staff: StaffRequest, barcode: str) -> None:
+async def handle_check_in_scan(staff: StaffRequest, barcode: str) -> None:
     result = await check_in_copy(staff.session, barcode, staff.now, staff.time_zone)
     destination = ", to the hold shelf" if result.ready_hold else ""
     await staff.commit(

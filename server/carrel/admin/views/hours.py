@@ -14,6 +14,7 @@ from carrel.admin.forms import DatedHoursForm, DayForm, WeekdayHoursForm
 from carrel.admin.staff_request import StaffRequest, open_staff_request
 from carrel.models.room import DailyHours, Room
 from carrel.rooms import room_editing
+from carrel.rooms.hours import ONE_DAY
 from carrel.rooms.queries import get_room
 
 
@@ -94,11 +95,15 @@ async def render_hours(
     room = await get_room(staff.session, staff.get_path_id("room_id"))
     if weekday_form is None:
         weekday_form = WeekdayHoursForm(days=[build_weekday_data(room, day) for day in range(7)])
+    # Yesterday's hours can run past midnight.
+    yesterday = staff.today - ONE_DAY
     return await staff.render(
         "rooms/hours.html",
         room=room,
         usual_hours=DailyHours(room.opens_at, room.closes_at),
-        exceptions=sorted(entry for entry in room.dated_hours.items() if entry[0] >= staff.today),
+        exceptions=[
+            (day, room.dated_hours[day]) for day in sorted(room.dated_hours) if day >= yesterday
+        ],
         weekday_form=weekday_form,
         dated_form=dated_form or DatedHoursForm(obj=room),
     )

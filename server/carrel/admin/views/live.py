@@ -4,7 +4,6 @@ from sqladmin import BaseView, expose
 from sqladmin.flash import FlashLevel
 from starlette.requests import Request
 from starlette.responses import Response
-from wtforms import Form
 
 from carrel.admin.forms import LibraryIdForm, ReleaseForm
 from carrel.admin.member_lookup import refresh_member
@@ -21,7 +20,7 @@ class LiveView(BaseView):
     @expose("/rooms/{room_id:int}")
     async def show_room(self, request: Request) -> Response:
         async with open_staff_request(request) as staff:
-            return await render_room(staff, None)
+            return await render_room(staff)
 
     @expose("/rooms/{room_id:int}/assignments", methods=["POST"])
     async def assign_seat(self, request: Request) -> Response:
@@ -30,18 +29,23 @@ class LiveView(BaseView):
             if form.validate():
                 async with staff.report_refusal():
                     return await assign_selected_seat(staff, form.data["library_id"])
-            return await render_room(staff, form)
+            return await render_room(staff, assign_form=form)
 
     @expose("/rooms/{room_id:int}/assignments/{assignment_id:int}/release", methods=["POST"])
     async def release_seat(self, request: Request) -> Response:
         async with open_staff_request(request) as staff:
             form, assignment_id = ReleaseForm(staff.form_data), staff.get_path_id("assignment_id")
             if not form.validate():
-                return await render_room(staff, form)
+                return await render_room(staff, release_form=form)
             # After a refusal the seat can be another member's, so the reason is not kept.
             async with staff.report_refusal():
                 assignment, seat, room = await staff_actions.release_assignment_by_staff(
-                    staff.session, assignment_id, form.data["note"], staff.now, staff.time_zone
+                    staff.session,
+                    assignment_id,
+                    form.data["note"],
+                    staff.now,
+                    staff.time_zone,
+                    expected_seat_id=staff.get_query_id("seat"),
                 )
                 await staff.commit(
                     f"Released seat {seat.label} in {room.name}",
@@ -74,7 +78,11 @@ async def assign_selected_seat(staff: StaffRequest, library_id: str) -> Response
     return staff.redirect("show_room", room_id=room.id)
 
 
-async def render_room(staff: StaffRequest, submitted_form: Form | None) -> Response:
+async def render_room(
+    staff: StaffRequest,
+    assign_form: LibraryIdForm | None = None,
+    release_form: ReleaseForm | None = None,
+) -> Response:
     """The `seat` query parameter selects the seat that the side panel shows."""
     room = await get_room(staff.session, staff.get_path_id("room_id"))
     seats = await list_room_seats(staff.session, room.id, staff.now)
@@ -87,8 +95,6 @@ async def render_room(staff: StaffRequest, submitted_form: Form | None) -> Respo
         layout=build_seat_layout(seats),
         holders=await staff_actions.get_seat_holders(staff.session, room.id, staff.now),
         selected_seat=next((seat for seat in seats if seat.id == selected_id), None),
-        assign_form=submitted_form
-        if isinstance(submitted_form, LibraryIdForm)
-        else LibraryIdForm(),
-        release_form=submitted_form if isinstance(submitted_form, ReleaseForm) else ReleaseForm(),
+        assign_form=assign_form or LibraryIdForm(),
+        release_form=release_form or ReleaseForm(),
     )

@@ -9,9 +9,9 @@ from starlette.responses import Response
 
 from carrel.admin.csv_export import Cell, build_csv_response, format_csv
 from carrel.admin.staff_request import open_staff_request
-from carrel.admin.views.rooms import load_rooms
 from carrel.models.room import DailyOccupancy, Room
 from carrel.rooms import occupancy
+from carrel.rooms.queries import load_rooms
 
 CSV_HEADER = ["room", "weekday", "hour", "occupancy_percent", "days_counted"]
 

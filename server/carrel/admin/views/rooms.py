@@ -1,11 +1,9 @@
 """The list of rooms, and each room's name and usual hours."""
 
-from collections.abc import Sequence
 from typing import NamedTuple
 
 from sqladmin import BaseView, expose
 from sqlmodel import col, func, select
-from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.requests import Request
 from starlette.responses import Response
 
@@ -15,7 +13,7 @@ from carrel.admin.staff_request import StaffRequest, open_staff_request
 from carrel.models.assignment import SeatAssignment, is_assignment_current
 from carrel.models.room import DailyHours, Room, Seat
 from carrel.rooms import room_editing
-from carrel.rooms.queries import get_room, list_rooms
+from carrel.rooms.queries import get_room, list_rooms, load_rooms
 from carrel.rooms.schemas import RoomResponse
 
 
@@ -77,10 +75,6 @@ async def save_room(staff: StaffRequest, room_id: int | None, form: RoomForm) ->
     verb = "Saved" if room_id else "Added"
     await staff.commit(f"{verb} the room {room.name} ({format_hours(hours)})")
     return room
-
-
-async def load_rooms(session: AsyncSession) -> Sequence[Room]:
-    return (await session.exec(select(Room).order_by(col(Room.id)))).all()
 
 
 async def load_room_cards(staff: StaffRequest) -> list[RoomCard]:
