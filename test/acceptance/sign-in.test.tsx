@@ -114,6 +114,17 @@ it('disables the button when offline', async () => {
   expect(phone.screen.getByRole('button', { name: 'Sign in, Needs connection' })).toBeDisabled();
 });
 
+it('hides an earlier error when offline', async () => {
+  const phone = await openSignIn();
+  interceptRequests(phone, '/auth/login', () => new Response('', { status: 503 }));
+  await submitCredentials(phone, library.getCredentials('active'));
+  await phone.screen.findByText(SERVICE_DOWN_MESSAGE);
+
+  await act(() => phone.services.connectivity.setOnline(false));
+
+  expect(phone.screen.queryByText(SERVICE_DOWN_MESSAGE)).toBeNull();
+});
+
 it('reveals the password on request', async () => {
   const phone = await openSignIn();
   expect(phone.screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);

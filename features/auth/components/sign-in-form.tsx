@@ -73,7 +73,7 @@ export function SignInForm({ isSessionExpired, onSignedIn }: SignInFormProps): R
           />
         }
       />
-      {signIn.isError && (
+      {signIn.isError && hasNetwork && (
         <Banner tone="danger" icon="alert-circle" title={getSignInErrorMessage(signIn.error)} />
       )}
       <Button

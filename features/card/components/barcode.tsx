@@ -8,6 +8,7 @@ import { radii, spacing } from '@/constants/layout';
 import { encodeCode128 } from '@/features/card/code128';
 
 const BAR_HEIGHT = 112;
+const MAX_LARGE_ID_LENGTH = 12;
 
 /** Black on white in both color schemes, because many desk scanners cannot read inverted bars. */
 export function Barcode({ libraryId }: { libraryId: string }): ReactElement {
@@ -27,7 +28,13 @@ export function Barcode({ libraryId }: { libraryId: string }): ReactElement {
           </Svg>
         </View>
       )}
-      <Text variant="heading" isCentered hasTabularDigits selectable style={styles.libraryId}>
+      <Text
+        variant={libraryId.length > MAX_LARGE_ID_LENGTH ? 'bodyStrong' : 'heading'}
+        isCentered
+        hasTabularDigits
+        selectable
+        style={styles.libraryId}
+      >
         {libraryId}
       </Text>
     </View>
@@ -42,5 +49,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: fixedColors.white,
   },
-  libraryId: { color: fixedColors.black, letterSpacing: 1 },
+  libraryId: { paddingHorizontal: spacing.md, color: fixedColors.black, letterSpacing: 1 },
 });

@@ -1,7 +1,7 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DiagonalGradient } from '@/components/ui/diagonal-gradient';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { fixedColors, gradients, shadows } from '@/constants/colors';
@@ -22,12 +22,7 @@ export function LibraryCard({ member }: { member: MemberResponse }): ReactElemen
 
   return (
     <View style={styles.shadow}>
-      <LinearGradient
-        colors={gradients.seat}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.card}
-      >
+      <DiagonalGradient colors={gradients.seat} style={styles.card}>
         <View style={styles.details}>
           <View style={styles.library}>
             <View style={styles.mark}>
@@ -45,7 +40,7 @@ export function LibraryCard({ member }: { member: MemberResponse }): ReactElemen
           </Text>
         </View>
         <Barcode libraryId={member.libraryId} />
-      </LinearGradient>
+      </DiagonalGradient>
     </View>
   );
 }

@@ -1,7 +1,7 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DiagonalGradient } from '@/components/ui/diagonal-gradient';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { ScalePressable } from '@/components/ui/scale-pressable';
 import { Text } from '@/components/ui/text';
@@ -21,12 +21,7 @@ interface CountTileProps {
 export function CountTile({ label, count, icon, gradient, onPress }: CountTileProps): ReactElement {
   return (
     <ScalePressable aria-label={`${label}: ${count}`} onPress={() => onPress()} style={styles.tile}>
-      <LinearGradient
-        colors={gradient}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.content}
-      >
+      <DiagonalGradient colors={gradient} style={styles.content}>
         <View style={styles.watermark}>
           <Icon name={icon} size={76} color={fixedColors.onGradientFill} />
         </View>
@@ -39,7 +34,7 @@ export function CountTile({ label, count, icon, gradient, onPress }: CountTilePr
         <Text variant="label" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
           {label}
         </Text>
-      </LinearGradient>
+      </DiagonalGradient>
     </ScalePressable>
   );
 }

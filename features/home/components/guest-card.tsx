@@ -1,8 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { DiagonalGradient } from '@/components/ui/diagonal-gradient';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { fixedColors, gradients } from '@/constants/colors';
@@ -19,12 +19,7 @@ export function GuestCard({ onSignIn }: { onSignIn: () => void }): ReactElement 
   const libraryName = useConfig().data?.libraryName ?? 'Your library';
 
   return (
-    <LinearGradient
-      colors={gradients.seat}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.card}
-    >
+    <DiagonalGradient colors={gradients.seat} style={styles.card}>
       <View style={styles.watermark}>
         <Icon name="chair" size={150} color={fixedColors.onGradientFill} />
       </View>
@@ -49,7 +44,7 @@ export function GuestCard({ onSignIn }: { onSignIn: () => void }): ReactElement 
         style={styles.button}
         onPress={onSignIn}
       />
-    </LinearGradient>
+    </DiagonalGradient>
   );
 }
 

@@ -6,6 +6,7 @@ import { ScrollScreen } from '@/components/layout/scroll-screen';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { LiveText } from '@/components/ui/live-text';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { PERMISSION_PAGES, STEP_COUNT } from '@/features/permissions/permission-steps';
@@ -59,9 +60,9 @@ export function PermissionStep({ name, onSkip, onClose }: PermissionStepProps): 
         tone={isRefused ? 'warning' : 'primary'}
         reservedHeight={RESERVED_HEIGHT}
       />
-      <Text role="heading" variant="title" aria-live="polite">
+      <LiveText role="heading" variant="title">
         {page.title}
-      </Text>
+      </LiveText>
       {isRefused ? (
         <Banner
           tone="warning"

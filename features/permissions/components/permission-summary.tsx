@@ -5,6 +5,7 @@ import { ScrollScreen } from '@/components/layout/scroll-screen';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { LiveText } from '@/components/ui/live-text';
 import { Text } from '@/components/ui/text';
 import { PERMISSION_PAGES } from '@/features/permissions/permission-steps';
 import { usePermissions } from '@/hooks/use-permissions';
@@ -50,9 +51,9 @@ export function PermissionSummary({ onReview, onClose }: PermissionSummaryProps)
         tone={canBook ? 'primary' : 'warning'}
         reservedHeight={RESERVED_HEIGHT}
       />
-      <Text role="heading" variant="title" aria-live="polite">
+      <LiveText role="heading" variant="title">
         {canBook ? "You're all set" : 'Booking is off for now'}
-      </Text>
+      </LiveText>
       <Text color="secondaryText">
         {canBook
           ? "You can book a seat whenever you're in the library."
