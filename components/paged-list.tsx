@@ -84,8 +84,12 @@ export function PagedList<Item extends { id: string }>({
       renderItem={({ item, index }) => (
         <View style={styles.cell}>{renderItem(item, items[index - 1])}</View>
       )}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListEmptyComponent={fallback}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {items.length === 0 && fallback}
+        </View>
+      }
       ListFooterComponent={<View style={styles.footer}>{renderFooter()}</View>}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
@@ -100,7 +104,7 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_GUTTER },
+  content: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 4 },
   header: { gap: spacing.sm, paddingBottom: spacing.sm },
   cell: { gap: spacing.md, paddingBottom: spacing.md },
   footer: { paddingBottom: spacing.xl },

@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FadeInView } from '@/components/ui/fade-in-view';
+import { shadows } from '@/constants/colors';
 import { SCREEN_GUTTER, spacing } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -14,6 +16,8 @@ export type ScreenProps = {
   header?: ReactNode;
   /** The content starts at the top and scrolls under the header. */
   isHeaderFloating?: boolean;
+  /** Gives a floating header an opaque background, so that its buttons overlap no text. */
+  isScrolled?: boolean;
   /** Fixed below the content, inside the gutter and above the home indicator. */
   footer?: ReactNode;
   washColor?: string;
@@ -24,19 +28,26 @@ export function Screen({
   children,
   header,
   isHeaderFloating,
+  isScrolled,
   footer,
   washColor,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const topColor = washColor ?? colors.wash;
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
-      <LinearGradient colors={[washColor ?? colors.wash, colors.background]} style={styles.wash} />
+      <LinearGradient colors={[topColor, colors.background]} style={styles.wash} />
       {header ? (
         <View
           style={[styles.header, isHeaderFloating && [styles.floatingHeader, { top: insets.top }]]}
         >
+          {isHeaderFloating && isScrolled && (
+            <FadeInView
+              style={[styles.headerBackground, { top: -insets.top, backgroundColor: topColor }]}
+            />
+          )}
           {header}
         </View>
       ) : null}
@@ -59,6 +70,13 @@ const styles = StyleSheet.create({
   wash: { position: 'absolute', top: 0, left: 0, right: 0, height: WASH_HEIGHT },
   header: { gap: 12, paddingHorizontal: SCREEN_GUTTER, paddingVertical: spacing.sm },
   floatingHeader: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  headerBackground: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    boxShadow: shadows.cover,
+  },
   footerFade: {
     position: 'absolute',
     top: -spacing.lg,

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { RefreshControl } from '@/components/ui/refresh-control';
 import { SCREEN_GUTTER, spacing } from '@/constants/layout';
@@ -9,6 +9,7 @@ export type ScrollContentProps = {
   /** The result of `usePullToRefresh`. */
   pullToRefresh?: { isRefreshing: boolean; refresh: () => void };
   bottomInset?: number;
+  onScroll?: ScrollViewProps['onScroll'];
 };
 
 /** A scrolling column inside the screen gutter, with a gap between its children. */
@@ -16,12 +17,15 @@ export function ScrollContent({
   children,
   pullToRefresh,
   bottomInset = 0,
+  onScroll,
 }: ScrollContentProps): ReactElement {
   return (
     <ScrollView
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      onScroll={onScroll}
+      scrollEventThrottle={16}
       refreshControl={
         pullToRefresh && (
           <RefreshControl

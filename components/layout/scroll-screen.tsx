@@ -1,11 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen, type ScreenProps } from './screen';
 import { ScrollContent, type ScrollContentProps } from './scroll-content';
 
-type ScrollScreenProps = ScreenProps & Pick<ScrollContentProps, 'pullToRefresh'>;
+/** The offset at which text can reach a floating header. */
+const SCROLLED_OFFSET = 96;
+
+type ScrollScreenProps = Omit<ScreenProps, 'isScrolled'> &
+  Pick<ScrollContentProps, 'pullToRefresh'>;
 
 /** A `Screen` whose children scroll in one column inside the gutter. */
 export function ScrollScreen({
@@ -14,12 +18,17 @@ export function ScrollScreen({
   ...screenProps
 }: ScrollScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar || screenProps.footer ? 0 : insets.bottom;
 
   return (
-    <Screen {...screenProps}>
-      <ScrollContent pullToRefresh={pullToRefresh} bottomInset={bottomInset}>
+    <Screen {...screenProps} isScrolled={isScrolled}>
+      <ScrollContent
+        pullToRefresh={pullToRefresh}
+        bottomInset={bottomInset}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
+      >
         {children}
       </ScrollContent>
     </Screen>

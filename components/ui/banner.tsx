@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { Icon, type IconName } from './icon';
 import { ScalePressable } from './scale-pressable';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 type BannerProps = {
   title: string;
@@ -19,6 +20,7 @@ type BannerProps = {
 
 export function Banner({ title, icon, tone = 'info', message, action }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(title, message);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>

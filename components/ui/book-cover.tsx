@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
@@ -6,6 +5,8 @@ import { fixedColors, shadows } from '@/constants/colors';
 import { fontFamilies } from '@/constants/typography';
 import { calculateCoverFontSize, getCoverGradient } from '@/utils/covers';
 import { getTitleInitials, splitTitle } from '@/utils/titles';
+
+import { DiagonalGradient } from './diagonal-gradient';
 
 export const COVER_SIZES = {
   small: { width: 54, height: 78 },
@@ -36,10 +37,8 @@ export function BookCover({ itemId, title, author, size = 'small' }: BookCoverPr
       aria-hidden
       style={[styles.corners, { boxShadow: size === 'large' ? shadows.floating : shadows.cover }]}
     >
-      <LinearGradient
+      <DiagonalGradient
         colors={getCoverGradient(itemId)}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
         style={[
           styles.corners,
           styles.cover,
@@ -67,7 +66,7 @@ export function BookCover({ itemId, title, author, size = 'small' }: BookCoverPr
         ) : (
           <View style={styles.rule} />
         )}
-      </LinearGradient>
+      </DiagonalGradient>
     </View>
   );
 }

@@ -52,7 +52,11 @@ function getEnabledColors(variant: ButtonVariant, colors: ThemeColors): ButtonCo
 
 function getDisabledColors(variant: ButtonVariant, colors: ThemeColors): ButtonColors {
   if (variant === 'inverse' || variant === 'translucent') {
-    return { foreground: fixedColors.onGradientDisabled, border: fixedColors.onGradientFill };
+    return {
+      foreground: fixedColors.onGradientDisabled,
+      background: fixedColors.onGradientDisabledFill,
+      border: fixedColors.onGradientFill,
+    };
   }
   if (variant === 'plain') return { foreground: colors.secondaryText };
   return {

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     borderRadius: radii.button,
     borderWidth: BORDER_WIDTH,
-    paddingHorizontal: 12,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
   label: { flexShrink: 1 },

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
@@ -17,18 +17,9 @@ type EmptyStateProps = {
   message?: string;
   tone?: Tone;
   action?: ButtonProps;
-  /** Further content below the action. */
-  children?: ReactNode;
 };
 
-export function EmptyState({
-  icon,
-  title,
-  message,
-  tone,
-  action,
-  children,
-}: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
   const isShortScreen = useIsShortScreen();
 
@@ -52,7 +43,6 @@ export function EmptyState({
         )}
       </View>
       {action && <Button variant="tinted" size="small" style={styles.action} {...action} />}
-      {children}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/layout';
 
 import { InputBox, type InputBoxProps } from './input-box';
+import { LiveText } from './live-text';
 import { Text } from './text';
 
 type TextFieldProps = Omit<InputBoxProps, 'isInvalid'> & { label: string; errorMessage?: string };
@@ -16,9 +17,9 @@ export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps
       </Text>
       <InputBox aria-label={label} isInvalid={errorMessage !== undefined} {...inputProps} />
       {errorMessage !== undefined && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <LiveText role="alert" variant="caption" color="danger">
           {errorMessage}
-        </Text>
+        </LiveText>
       )}
     </View>
   );

@@ -9,6 +9,7 @@ import { Button } from './button';
 import { Card } from './card';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 const TOAST_ICONS = {
   success: { icon: 'checkmark-circle', tone: 'success' },
@@ -21,12 +22,13 @@ type ToastCardProps = { content: ToastContent; onDismiss: () => void };
 /** A tap on the text dismisses the toast, which may cover a Back button. */
 export function ToastCard({ content, onDismiss }: ToastCardProps): ReactElement {
   const { type, title, message, action } = content;
+  useAnnouncement(title, message);
 
   return (
     <View style={styles.container}>
       <Card borderTone={TOAST_ICONS[type].tone} style={styles.card}>
         <IconTile {...TOAST_ICONS[type]} size={38} />
-        <Pressable role="alert" onPress={() => onDismiss()} style={styles.texts}>
+        <Pressable role="alert" aria-live="polite" onPress={() => onDismiss()} style={styles.texts}>
           <Text variant="label">{title}</Text>
           {message !== undefined && (
             <Text variant="caption" color="secondaryText">

@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { AssignmentResponse } from '@/lib/api-types.generated';
+import { getDeadline } from '@/lib/assignment-deadline';
 import { formatTime } from '@/utils/dates';
 
 const ENDING_SOON_MS = 30 * millisecondsInMinute;
@@ -15,11 +16,6 @@ export interface AssignmentStatus {
   /** The part of the current countdown that remains, from 0 to 1. */
   remainingFraction: number;
   countdownCaption: string;
-}
-
-/** When the server ends the assignment unless the member acts, in epoch milliseconds. */
-export function getDeadline({ endsAt, autoReleaseAt }: AssignmentResponse): number {
-  return Math.min(Date.parse(endsAt), Date.parse(autoReleaseAt ?? endsAt));
 }
 
 function getPhase(assignment: AssignmentResponse, now: number): AssignmentPhase {

@@ -10,6 +10,7 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { radii, spacing } from '@/constants/layout';
 import { COPY_BADGES, describeCopy } from '@/features/catalog/catalog-text';
 import { useOpenSearch } from '@/features/catalog/hooks/use-open-search';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useToday } from '@/hooks/use-today';
 import type { ItemDetail } from '@/lib/api-types.generated';
 
@@ -82,7 +83,7 @@ export function ItemContent({ item, notice }: ItemContentProps): ReactElement {
 }
 
 export function ItemSkeleton(): ReactElement {
-  const { width, height } = COVER_SIZES.large;
+  const { width, height } = COVER_SIZES[useIsShortScreen() ? 'medium' : 'large'];
 
   return (
     <SkeletonGroup label="Loading this book" style={styles.skeleton}>

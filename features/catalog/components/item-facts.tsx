@@ -14,7 +14,9 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/layout';
 import type { ItemDetail } from '@/lib/api-types.generated';
 
-const MIN_CALL_NUMBER_WIDTH = 110;
+/** The three facts share one row up to this call number length, and from this window width. */
+const MAX_INLINE_CALL_NUMBER_LENGTH = 14;
+const MIN_INLINE_WINDOW_WIDTH = 375;
 
 type FactProps = { label: string; value: string | number | null; style?: StyleProp<ViewStyle> };
 
@@ -34,18 +36,21 @@ function Fact({ label, value, style }: FactProps): ReactElement | null {
 }
 
 export function ItemFacts({ item }: { item: ItemDetail }): ReactElement | null {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { year, callNumber, isbn } = item;
   if (!year && !callNumber && !isbn) return null;
 
+  const isCallNumberInline =
+    callNumber.length <= MAX_INLINE_CALL_NUMBER_LENGTH &&
+    width / fontScale >= MIN_INLINE_WINDOW_WIDTH;
+
   return (
     <Card style={styles.card}>
+      {!isCallNumberInline && (
+        <Fact label="Call number" value={callNumber} style={styles.fullRow} />
+      )}
       <Fact label="Year" value={year} />
-      <Fact
-        label="Call number"
-        value={callNumber}
-        style={[styles.callNumber, { flexBasis: MIN_CALL_NUMBER_WIDTH * fontScale }]}
-      />
+      {isCallNumberInline && <Fact label="Call number" value={callNumber} style={styles.column} />}
       <Fact label="ISBN" value={isbn} />
     </Card>
   );
@@ -73,6 +78,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   fact: { flexGrow: 1, maxWidth: '100%', gap: spacing.xxs },
-  // A long call number wraps within its column instead of pushing the ISBN to a second row.
-  callNumber: { flexGrow: 4 },
+  fullRow: { width: '100%' },
+  // Wide letters wrap within the column instead of pushing the ISBN to a second row.
+  column: { flexGrow: 4, flexBasis: 110 },
 });

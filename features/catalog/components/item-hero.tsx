@@ -10,15 +10,14 @@ import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import type { ItemDetail } from '@/lib/api-types.generated';
 import { splitTitle } from '@/utils/titles';
 
-const COLLAPSED_AUTHOR_COUNT = 2;
-
 export function ItemHero({ item }: { item: ItemDetail }): ReactElement {
   const openSearch = useOpenSearch();
   const isShortScreen = useIsShortScreen();
   const [isAuthorListExpanded, setIsAuthorListExpanded] = useState(false);
   const { mainTitle, subtitle } = splitTitle(item.title);
   const authors = [...new Set([...item.authors, ...item.originalAuthors])];
-  const visibleAuthors = isAuthorListExpanded ? authors : authors.slice(0, COLLAPSED_AUTHOR_COUNT);
+  const collapsedAuthorCount = isShortScreen && authors.length > 2 ? 1 : 2;
+  const visibleAuthors = isAuthorListExpanded ? authors : authors.slice(0, collapsedAuthorCount);
 
   return (
     <View style={styles.hero}>

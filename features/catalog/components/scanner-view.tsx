@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { LiveText } from '@/components/ui/live-text';
 import { Text } from '@/components/ui/text';
 import { fixedColors } from '@/constants/colors';
 import { radii, SCREEN_GUTTER, spacing } from '@/constants/layout';
@@ -71,11 +72,11 @@ export function ScannerView({
         </View>
       </View>
       <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
-        <Text role="status" aria-live="polite" isCentered style={styles.text}>
+        <LiveText isCentered style={styles.text}>
           {hasSeenOtherBarcode
             ? "That barcode isn't an ISBN. Look for the one that starts with 978 or 979."
             : 'Point the camera at the barcode on the back of the book.'}
-        </Text>
+        </LiveText>
         <Button label="Type it instead" icon="keypad" variant="inverse" onPress={onTypePress} />
       </View>
     </View>

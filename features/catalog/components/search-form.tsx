@@ -4,7 +4,7 @@ import type { TextInputInstance } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { SearchField as SearchInput } from '@/components/ui/search-field';
-import { Text } from '@/components/ui/text';
+import { LiveText } from '@/components/ui/live-text';
 import { usePersonalLists } from '@/features/catalog/hooks/use-personal-lists';
 import { useSearchInput } from '@/features/catalog/hooks/use-search-input';
 import {
@@ -71,9 +71,9 @@ export function SearchForm({ criteria, onChange, focusRequestId }: SearchFormPro
         ))}
       </ChipRow>
       {criteria.query !== '' && !isSearchable(criteria.query) && (
-        <Text aria-live="polite" variant="caption" color="secondaryText">
+        <LiveText variant="caption" color="secondaryText">
           {`Type at least ${MIN_QUERY_LENGTH} characters`}
-        </Text>
+        </LiveText>
       )}
     </>
   );

@@ -7,6 +7,7 @@ import { PagedList } from '@/components/paged-list';
 import { QueryErrorState } from '@/components/query-error-state';
 import { Banner } from '@/components/ui/banner';
 import { Chip } from '@/components/ui/chip';
+import { LiveText } from '@/components/ui/live-text';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/layout';
 import { formatResultCount, getAvailabilityBadge } from '@/features/catalog/catalog-text';
@@ -71,9 +72,9 @@ function ResultList({ criteria, onChange, search, isSubstitute }: ResultListProp
           )}
           {hasResults && (
             <View style={styles.toolbar}>
-              <Text role="status" aria-live="polite" variant="eyebrow" color="secondaryText">
+              <LiveText variant="eyebrow" color="secondaryText">
                 {search.isPlaceholderData ? 'Searching…' : formatResultCount(firstPage)}
-              </Text>
+              </LiveText>
               {!isSubstitute && (
                 <Chip
                   role="checkbox"

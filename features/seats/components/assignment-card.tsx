@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { DiagonalGradient } from '@/components/ui/diagonal-gradient';
 import { Icon, type IconName } from '@/components/ui/icon';
+import { LiveText } from '@/components/ui/live-text';
 import { ProgressRing } from '@/components/ui/progress-ring';
 import { ScalePressable } from '@/components/ui/scale-pressable';
 import { Text } from '@/components/ui/text';
@@ -67,12 +68,7 @@ export function AssignmentCard({ assignment }: { assignment: AssignmentResponse 
   );
 
   return (
-    <LinearGradient
-      colors={gradient}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.card}
-    >
+    <DiagonalGradient colors={gradient} style={styles.card}>
       <ScalePressable
         aria-label={[
           headline,
@@ -114,17 +110,17 @@ export function AssignmentCard({ assignment }: { assignment: AssignmentResponse 
         </ProgressRing>
       </ScalePressable>
       {note && (
-        <View aria-live="polite" style={styles.note}>
+        <View style={styles.note}>
           <Icon name={note.icon} size={16} color={fixedColors.onGradient} />
-          <Text variant="caption" style={[styles.text, styles.texts]}>
+          <LiveText variant="caption" style={[styles.text, styles.texts]}>
             {note.text}
-          </Text>
+          </LiveText>
         </View>
       )}
       {phase !== 'pastDeadline' && (
         <AssignmentActions assignment={assignment} phase={phase} now={now} />
       )}
-    </LinearGradient>
+    </DiagonalGradient>
   );
 }
 

@@ -1,44 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { DiagonalGradient } from '@/components/ui/diagonal-gradient';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { fixedColors, gradients, shadows } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
-import { usePresence } from '@/hooks/use-presence';
+import type { BookingBlocker } from '@/features/seats/booking-blocker';
+import { useBookingBlocker } from '@/features/seats/hooks/use-booking-blocker';
 
 import { EndedAssignmentBanner } from './ended-assignment-banner';
 import { FavoriteSeatList } from './favorite-seat-list';
 
+function getInvitation(blocker: BookingBlocker | null): string {
+  if (blocker === null) return "You're in the library. Pick any free seat.";
+  if (blocker === 'noBeacon') return "See what's free before you come in.";
+  return 'See how full the reading rooms are.';
+}
+
 export function NoSeatCard(): ReactElement {
   const navigation = useNavigation();
-  const { isInLibrary } = usePresence();
+  const blocker = useBookingBlocker();
 
   return (
     <>
       <EndedAssignmentBanner />
-      <LinearGradient
-        colors={gradients.seat}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.card}
-      >
+      <DiagonalGradient colors={gradients.seat} style={styles.card}>
         <View style={styles.summary}>
           <View style={styles.texts}>
             <Text role="heading" variant="heading" style={styles.title}>
               No seat assigned
             </Text>
             <Text variant="caption" style={styles.message}>
-              {isInLibrary
-                ? "You're in the library. Pick any free seat."
-                : "See what's free before you come in."}
+              {getInvitation(blocker)}
             </Text>
           </View>
           <View style={styles.mark}>
-            <Icon name="chair" size={32} color={fixedColors.mint} />
+            <Icon name="chair" size={26} color={fixedColors.mint} />
           </View>
         </View>
         <Button
@@ -48,7 +48,7 @@ export function NoSeatCard(): ReactElement {
           trailingIcon="arrow-forward"
           onPress={() => navigation.navigate('Tabs', { screen: 'Seats' })}
         />
-      </LinearGradient>
+      </DiagonalGradient>
       <FavoriteSeatList />
     </>
   );
@@ -60,5 +60,9 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: spacing.xxs },
   title: { color: fixedColors.onGradient },
   message: { color: fixedColors.onGradientSecondary },
-  mark: { padding: 12, borderRadius: radii.input, backgroundColor: fixedColors.onGradientFill },
+  mark: {
+    padding: spacing.sm,
+    borderRadius: radii.button,
+    backgroundColor: fixedColors.onGradientFill,
+  },
 });

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
+import { LiveText } from '@/components/ui/live-text';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/layout';
 import type { BookingBlocker } from '@/features/seats/booking-blocker';
 import { useFavoriteSeats } from '@/features/seats/hooks/use-favorite-seats';
@@ -56,9 +56,9 @@ export function SeatPicker({ seats, blocker, onAssigned }: SeatPickerProps): Rea
       {filters.length === 0 ? (
         <SeatLegend />
       ) : (
-        <Text role="status" aria-live="polite" variant="label" isCentered style={styles.matches}>
+        <LiveText variant="label" isCentered style={styles.matches}>
           {describeMatches(matchCount)}
-        </Text>
+        </LiveText>
       )}
       <SeatGrid
         seats={seats}

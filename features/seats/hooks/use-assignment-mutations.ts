@@ -1,11 +1,11 @@
 import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
 
-import { getDeadline } from '@/features/seats/assignment-status';
 import { seatQueryKeys } from '@/features/seats/query-keys';
 import { applyAssignment, type SeatGridData } from '@/features/seats/seat-grid-data';
 import { useLibraryTimeZone } from '@/hooks/use-library-time-zone';
 import { unwrapResponse, type ApiClient, type ApiResult } from '@/lib/api-client';
 import type { AssignmentResponse, PresenceProof, SeatRequest } from '@/lib/api-types.generated';
+import { getDeadline } from '@/lib/assignment-deadline';
 import { queryKeys } from '@/lib/queries';
 import { showToast } from '@/lib/toast';
 import { useRuntime } from '@/providers/runtime-provider';

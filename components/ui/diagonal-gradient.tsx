@@ -1,0 +1,9 @@
+import { LinearGradient, type LinearGradientProps } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+
+const TOP_LEFT = { x: 0, y: 0 };
+const BOTTOM_RIGHT = { x: 1, y: 1 };
+
+export function DiagonalGradient(props: Omit<LinearGradientProps, 'start' | 'end'>): ReactElement {
+  return <LinearGradient start={TOP_LEFT} end={BOTTOM_RIGHT} {...props} />;
+}
