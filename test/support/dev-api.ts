@@ -16,7 +16,7 @@ export type DevApi = Awaited<ReturnType<typeof resetDevServer>>;
 /** Sets the server's clock to `START_TIME` and replaces all data with the demo data. */
 export async function resetDevServer(
   apiUrl: string,
-  { isClockFrozen }: { isClockFrozen: boolean },
+  { isClockFrozen, seatsOnly = false }: { isClockFrozen: boolean; seatsOnly?: boolean },
 ) {
   async function postDev<Result = unknown>(path: string, body: object = {}): Promise<Result> {
     const response = await fetch(apiUrl + path, {
@@ -32,6 +32,7 @@ export async function resetDevServer(
   const { logins, beaconKey } = await postDev<Setup>('/dev/reset', {
     now: new Date(START_TIME).toISOString(),
     frozen: isClockFrozen,
+    seatsOnly,
   });
 
   function getCredentials(login: LoginKey) {

@@ -24,16 +24,17 @@ export interface PhoneOptions extends Pick<FakeServicesOptions, 'platform' | 'pe
 
 /**
  * Call it once at the top of a test file that needs the real API. Each test then starts with the
- * demo data at `START_TIME`, and time moves only through `advanceTime`.
+ * demo data at `START_TIME`, and time moves only through `advanceTime`. `seatsOnly` seeds just the
+ * members and unoccupied rooms, which is faster.
  */
-export function setUpLibrary() {
+export function setUpLibrary({ seatsOnly = false } = {}) {
   const { fetch, waitForRequests } = createRequestTracker();
   const phones: Phone[] = [];
   let devApi: DevApi;
   let now: number;
 
   beforeEach(async () => {
-    devApi = await resetDevServer(await getDevServerUrl(), { isClockFrozen: true });
+    devApi = await resetDevServer(await getDevServerUrl(), { isClockFrozen: true, seatsOnly });
     now = START_TIME;
   });
 

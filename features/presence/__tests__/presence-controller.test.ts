@@ -6,7 +6,7 @@ import { getRequestPaths, interceptRequests } from '@/test/support/requests';
 
 import { LEAVE_TITLE, startSeatedMember, WARNING_TITLE } from './seated-member';
 
-const library = setUpLibrary();
+const library = setUpLibrary({ seatsOnly: true });
 
 const REPORT_PATH = /\/presence$/;
 

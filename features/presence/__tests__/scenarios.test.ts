@@ -10,7 +10,7 @@ import {
   type SeatedMemberOptions,
 } from './seated-member';
 
-const library = setUpLibrary();
+const library = setUpLibrary({ seatsOnly: true });
 
 describe.each<[string, SeatedMemberOptions]>([
   ['with a correct clock', {}],

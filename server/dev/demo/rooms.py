@@ -71,7 +71,7 @@ async def create_demo_room(session: AsyncSession, demo_room: DemoRoom) -> Room:
     return room
 
 
-async def seed_rooms(session: AsyncSession, now: datetime, settings: Settings) -> None:
+async def seed_empty_rooms(session: AsyncSession) -> None:
     session.add(Beacon(uuid=BEACON_UUID, major=100, minor=1, zone=BeaconZone.ENTRANCE))
     for major, demo_room in enumerate(DEMO_ROOMS, start=101):
         room = await create_demo_room(session, demo_room)
@@ -81,5 +81,9 @@ async def seed_rooms(session: AsyncSession, now: datetime, settings: Settings) -
             )
             for minor in (1, 2)
         )
+
+
+async def seed_rooms(session: AsyncSession, now: datetime, settings: Settings) -> None:
+    await seed_empty_rooms(session)
     await seed_past_assignments(session, now, settings)
     await refresh_occupants(session, now, settings)

@@ -11,7 +11,7 @@ from dev.demo.catalog import seed_catalog
 from dev.demo.circulation import seed_circulation
 from dev.demo.members import seed_members
 from dev.demo.occupants import refresh_occupants
-from dev.demo.rooms import seed_rooms
+from dev.demo.rooms import seed_empty_rooms, seed_rooms
 from dev.demo.staff import seed_staff
 
 
@@ -21,6 +21,12 @@ async def seed_demo_data(session: AsyncSession, now: datetime, settings: Setting
     await seed_catalog(session, now, settings)
     await seed_circulation(session, now, settings)
     await seed_rooms(session, now, settings)
+
+
+async def seed_seat_data(session: AsyncSession) -> None:
+    """Seed the members and unoccupied rooms alone, which is all that presence tests need."""
+    await seed_members(session)
+    await seed_empty_rooms(session)
 
 
 async def refresh_demo_data(session: AsyncSession, now: datetime, settings: Settings) -> None:

@@ -13,7 +13,7 @@ from carrel.models.member import Member
 from carrel.models.room import Beacon
 from dev.clock import AdjustableClock
 from dev.demo.members import DEMO_LOGINS, DEMO_PASSWORD
-from dev.demo.seed import seed_demo_data
+from dev.demo.seed import seed_demo_data, seed_seat_data
 from dev.library_system import LibrarySystemState
 from dev.storage import delete_all_rows, delete_redis_keys
 
@@ -38,6 +38,10 @@ class ClockChange(ApiModel):
     now: AwareDatetime | None = None
     frozen: bool = True
     advance_ms: float = 0
+
+
+class ResetRequest(ClockChange):
+    seats_only: bool = False
 
 
 class ClockResponse(ApiModel):
@@ -75,7 +79,7 @@ async def change_clock(request: Request, change: ClockChange) -> ClockResponse:
 
 @router.post("/reset")
 async def reset_data(
-    request: Request, change: ClockChange, context: ContextDep, session: SessionDep
+    request: Request, change: ResetRequest, context: ContextDep, session: SessionDep
 ) -> SetupResponse:
     """Apply `change` to the clock, then replace all data with new demo data."""
     await change_clock(request, change)
@@ -84,7 +88,10 @@ async def reset_data(
     state.status_overrides.clear()
     await delete_redis_keys(context.settings, "limits")
     await delete_all_rows(session)
-    await seed_demo_data(session, context.clock.now(), context.settings)
+    if change.seats_only:
+        await seed_seat_data(session)
+    else:
+        await seed_demo_data(session, context.clock.now(), context.settings)
     return await get_setup(context, session)
 
 
