@@ -51,6 +51,10 @@ def test_isbns_lose_qualifiers_and_omit_cancelled_numbers():
     assert record.isbns == ["0806513284", "043942089X"]
 
 
+def test_isbns_repeated_in_one_field_are_all_kept():
+    assert map_lines("020 $a0806513284$a043942089X").isbns == ["0806513284", "043942089X"]
+
+
 @pytest.mark.parametrize(
     ("lines", "expected_year"),
     [

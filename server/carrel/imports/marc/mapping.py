@@ -16,6 +16,7 @@ from carrel.imports.marc.fields import (
     format_subfields,
     get_control_value,
     group_fields,
+    join_subfields,
     list_fields,
 )
 
@@ -112,7 +113,7 @@ def list_subjects(fields: FieldsByTag) -> list[str]:
 
 def list_isbns(fields: FieldsByTag) -> list[str]:
     """Check digits are not verified: a misprinted ISBN is still the one on the book."""
-    values = [field.get_value("a") for field in fields.get("020", ())]
+    values = [join_subfields(field, "a") for field in fields.get("020", ())]
     return list_unique(ISBN_PATTERN.findall(" ".join(values).replace("-", "").upper()))
 
 
