@@ -1,5 +1,7 @@
 import { coverGradients, type GradientColors } from '@/constants/colors';
 
+import { measureText } from './text';
+
 const TARGET_LINE_COUNT = 3;
 const MIN_CHARACTERS_PER_LINE = 8;
 const MAX_CHARACTERS_PER_LINE = 14;
@@ -13,11 +15,6 @@ export function getCoverGradient(itemId: string): GradientColors {
     0,
   );
   return coverGradients[hash % coverGradients.length] ?? coverGradients[0];
-}
-
-/** The width in Latin letters. Characters from U+2E80 up (CJK, kana, Hangul) count as two. */
-function measureText(text: string): number {
-  return text.replace(/[\u2e80-\uffff]/g, 'xx').length;
 }
 
 /** The largest size at which the longest word of `title` fits one line and the whole fits the cover. */

@@ -14,3 +14,8 @@ export function formatOrdinal(position: number): string {
 export function joinDetails(...parts: (string | number | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** The width in Latin letters. Characters from U+2E80 up (CJK, kana, Hangul) count as two. */
+export function measureText(text: string): number {
+  return text.replace(/[\u2e80-\uffff]/g, 'xx').length;
+}

@@ -4,9 +4,9 @@ import { Screen } from '@/components/layout/screen';
 import { TabHeader } from '@/components/layout/screen-header';
 import { ScrollScreen } from '@/components/layout/scroll-screen';
 import { SignInPrompt } from '@/components/sign-in-prompt';
-import { Banner } from '@/components/ui/banner';
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SuspensionBanner } from '@/features/auth/components/suspension-banner';
 import { HoldList } from '@/features/holds/components/hold-list';
 import { HistoryList } from '@/features/loans/components/history-list';
 import { LoanList } from '@/features/loans/components/loan-list';
@@ -35,15 +35,6 @@ export function MyLibraryScreen({ route, navigation }: TabScreenProps<'MyLibrary
     );
   }
 
-  const suspensionNotice = member.status === 'suspended' && (
-    <Banner
-      tone="danger"
-      icon="alert-circle"
-      title="Your account is suspended"
-      message="You can't extend loans or place holds. Ask at the library desk."
-    />
-  );
-
   return (
     <Screen
       header={
@@ -71,8 +62,8 @@ export function MyLibraryScreen({ route, navigation }: TabScreenProps<'MyLibrary
         </>
       }
     >
-      {selectedTab === 'loans' && <LoanList notice={suspensionNotice} />}
-      {selectedTab === 'holds' && <HoldList notice={suspensionNotice} />}
+      {selectedTab === 'loans' && <LoanList notice={<SuspensionBanner />} />}
+      {selectedTab === 'holds' && <HoldList notice={<SuspensionBanner />} />}
       {selectedTab === 'history' && <HistoryList />}
     </Screen>
   );

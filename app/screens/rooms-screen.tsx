@@ -7,6 +7,7 @@ import { SignInPrompt } from '@/components/sign-in-prompt';
 import { usePermissionOnboarding } from '@/features/permissions/hooks/use-permission-onboarding';
 import { PresenceBadge } from '@/features/presence/components/presence-badge';
 import { AssignmentCard } from '@/features/seats/components/assignment-card';
+import { EndedAssignmentBanner } from '@/features/seats/components/ended-assignment-banner';
 import { RoomList } from '@/features/seats/components/room-list';
 import { useBookingBlocker } from '@/features/seats/hooks/use-booking-blocker';
 import { useRooms } from '@/features/seats/hooks/use-rooms';
@@ -47,6 +48,7 @@ export function RoomsScreen(): ReactElement {
     <ScrollScreen key={assignment?.seatId} header={header} pullToRefresh={pullToRefresh}>
       <BookingBanner blocker={visibleBlocker} query={rooms} />
       {assignment && <AssignmentCard assignment={assignment} />}
+      {assignment === null && <EndedAssignmentBanner />}
       <RoomList query={rooms} />
     </ScrollScreen>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/layout';
@@ -9,6 +9,9 @@ import { Icon, type IconName } from './icon';
 import { ScalePressable } from './scale-pressable';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
+
+/** A longer action label wraps, which leaves the width to the message. */
+const MAX_ACTION_WIDTH = 72;
 
 type BannerProps = {
   title: string;
@@ -20,6 +23,7 @@ type BannerProps = {
 
 export function Banner({ title, icon, tone = 'info', message, action }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(title, message);
 
   return (
@@ -43,7 +47,10 @@ export function Banner({ title, icon, tone = 'info', message, action }: BannerPr
         </View>
       </View>
       {action && (
-        <ScalePressable onPress={() => action.onPress()} style={styles.action}>
+        <ScalePressable
+          onPress={() => action.onPress()}
+          style={[styles.action, { maxWidth: MAX_ACTION_WIDTH * fontScale }]}
+        >
           <Text variant="label" color={tone} style={styles.actionLabel}>
             {action.label}
           </Text>

@@ -57,12 +57,13 @@ export function summarizeRoom(
   now: number,
   timeZone: string,
 ): string {
-  if (!room.isOpen) return describeRoomHours(room, now, timeZone);
+  const seatCount = seats?.length ?? room.seatCount;
+  if (!room.isOpen || seatCount === 0) return describeRoomHours(room, now, timeZone);
 
   const freeCount = seats?.filter(({ state }) => state === 'free').length ?? room.freeCount;
   const nextFreeAt = freeCount === 0 ? room.nextFreeAt : null;
   return joinDetails(
-    `${freeCount} free of ${seats?.length ?? room.seatCount}`,
+    `${freeCount} free of ${seatCount}`,
     describeRoomHours({ ...room, nextFreeAt }, now, timeZone).toLowerCase(),
   );
 }

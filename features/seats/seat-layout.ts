@@ -1,5 +1,6 @@
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
 import type { SeatResponse } from '@/lib/api-types.generated';
+import { measureText } from '@/utils/text';
 
 const SEAT_GAP = 5;
 const AISLE_WIDTH = 24;
@@ -34,7 +35,7 @@ interface Position {
 /** Seats grow with the system's text size, and widen so that the longest label fits. */
 export function calculateSeatSize(seats: SeatResponse[], fontScale: number): SeatSize {
   const scale = Math.min(Math.max(fontScale, 1), MAX_SEAT_SCALE);
-  const labelLength = Math.max(0, ...seats.map((seat) => seat.label.length));
+  const labelLength = Math.max(0, ...seats.map((seat) => measureText(seat.label)));
   const width = Math.max(MIN_TOUCH_TARGET, labelLength * LABEL_CHARACTER_WIDTH + SEAT_GAP);
   return { width: Math.ceil(width * scale), height: Math.ceil(MIN_TOUCH_TARGET * scale) };
 }

@@ -71,7 +71,7 @@ export function ScannerView({
           <View style={styles.guideLine} />
         </View>
       </View>
-      <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
+      <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
         <LiveText isCentered style={styles.text}>
           {hasSeenOtherBarcode
             ? "That barcode isn't an ISBN. Look for the one that starts with 978 or 979."

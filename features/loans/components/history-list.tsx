@@ -81,7 +81,7 @@ export function HistoryList(): ReactElement {
       fallback={<AccountListFallback name="history" query={history} empty={EMPTY_CONTENT} />}
       endNote={
         <Text variant="caption" color="secondaryText" isCentered>
-          {`${formatCount(totalCount, 'book')} borrowed in ${selectedYear ?? 'total'}`}
+          {`${formatCount(totalCount, 'book')} borrowed in ${selectedYear ?? 'all'}`}
         </Text>
       }
     />

@@ -74,6 +74,10 @@ it('widens seats for a long label', () => {
   });
 });
 
+it('gives a Hangul syllable the width of two Latin letters', () => {
+  expect(calculateSeatSize([buildSeat({ label: '노트북-104' })], 1).width).toBe(80);
+});
+
 it('enlarges seats with the text size', () => {
   expect(calculateSeatSize([buildSeat()], 1.5)).toEqual({ width: 66, height: 66 });
 });
