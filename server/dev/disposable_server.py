@@ -2,7 +2,6 @@
 
 import os
 import signal
-import socket
 import sys
 from threading import Thread
 
@@ -10,6 +9,7 @@ import uvicorn
 
 from dev.app import create_dev_app
 from dev.demo.seed import seed_demo_data
+from dev.serving import create_listener
 from dev.settings import build_dev_settings
 from dev.storage import delete_redis_keys, drop_database, recreate_database
 
@@ -19,7 +19,7 @@ KEEP_ALIVE_SECONDS = 600
 
 async def serve_until_stopped(database_name: str, port: int) -> None:
     """Serve until SIGTERM, SIGINT or the end of stdin, then drop `database_name`."""
-    listener = socket.create_server(("127.0.0.1", port))
+    listener = create_listener(port)
     port = listener.getsockname()[1]
     settings = build_dev_settings(database_name, port, cors_allowed_origins="*")
     app = create_dev_app(settings)
