@@ -5,6 +5,11 @@ import { FULLY_LENT_TITLE, LONG_TITLE, openItem, suspendActiveMember } from './b
 
 const ITEM_PATH = /^\/items\/\d+$/;
 const HOLD_STATE_PATH = /\/hold-state$/;
+const NOT_HOLDABLE_STATE: HoldStateResponse = {
+  state: 'notHoldable',
+  queuePosition: null,
+  statusLine: 'No copy of this item can be borrowed',
+};
 
 defineScene('item/hold-placed', { login: 'active' }, async (phone) => {
   for (const [name, title, statusLine] of [
@@ -74,11 +79,7 @@ defineScene('item/long-title-bottom', {}, async (phone) => {
       dueDate: null,
     })),
   }));
-  await phone.editResponses<HoldStateResponse>(HOLD_STATE_PATH, () => ({
-    state: 'notHoldable',
-    queuePosition: null,
-    statusLine: 'No copy of this item can be borrowed',
-  }));
+  await phone.editResponses<HoldStateResponse>(HOLD_STATE_PATH, () => NOT_HOLDABLE_STATE);
   await openItem(phone, 'Introduction to Algorithms');
   await phone.waitForText('No copy of this item can be borrowed');
   await phone.capture('item/long-title');
@@ -101,4 +102,15 @@ defineScene('item/hold-state-error', {}, async (phone) => {
   await phone.failRequests(HOLD_STATE_PATH);
   await openItem(phone, FULLY_LENT_TITLE);
   await phone.waitForText("Couldn't check holds");
+});
+
+defineScene('item/withdrawn', {}, async (phone) => {
+  await phone.editResponses<ItemDetail>(ITEM_PATH, (item) => ({
+    ...item,
+    isWithdrawn: true,
+    copies: [],
+  }));
+  await phone.editResponses<HoldStateResponse>(HOLD_STATE_PATH, () => NOT_HOLDABLE_STATE);
+  await openItem(phone, FULLY_LENT_TITLE);
+  await phone.waitForText('The library no longer has this title');
 });

@@ -61,7 +61,7 @@ defineScene('loans/refused-suspended', { login: 'active' }, async (phone) => {
   await suspendActiveMember(phone);
   await phone.page.evaluate(() => carrelDev.runtime.queryClient.invalidateQueries());
   await openTab(phone, 'Loans');
-  await phone.waitForText(/^You can't extend loans/);
+  await phone.waitForText(/^You can't book seats/);
   await phone.capture('loans/suspended');
 
   await phone.press('Extend Linear Algebra Done Right');

@@ -4,46 +4,26 @@ import { defineScene } from '@/test/support/browser/scene';
 import { HOUR_MS, MINUTE_MS } from '@/test/support/library-time';
 import {
   LAPTOP_ROOM_ID,
-  listFreeSeats,
   listSeats,
   MAIN_ROOM_ID,
   matchSeatName,
   QUIET_ROOM_ID,
 } from '@/test/support/seats';
 
-const INSIDE = { login: 'active', isInLibrary: true } as const;
+import {
+  bookSeatInApp,
+  GRID_PATH,
+  INSIDE,
+  openFreeSeat,
+  openRoom,
+  waitForToastToHide,
+} from './seat-steps';
+
 const OUTSIDE = { login: 'active' } as const;
-const GRID_PATH = /^\/rooms\/\d+\/seats$/;
 
 async function openRooms(phone: BrowserPhone) {
   await phone.press(/^Seats/);
   await phone.waitForText(/^Usually/);
-}
-
-async function openRoom(phone: BrowserPhone, roomName = 'Main Reading Room') {
-  await phone.press(/^Seats/);
-  await phone.press(new RegExp(`^${roomName},`));
-}
-
-async function openFreeSeat(phone: BrowserPhone, index = 0) {
-  const seat = (await listFreeSeats(phone.library))[index];
-  await phone.press(matchSeatName(seat));
-  await phone.waitForText(`Seat ${seat.label}`);
-  return seat;
-}
-
-/** Books in the app, so that this phone reports presence, and returns to Home. */
-async function bookSeatInApp(phone: BrowserPhone) {
-  await openRoom(phone);
-  await openFreeSeat(phone);
-  await phone.press('Confirm seat');
-  await phone.waitForText(/^Your seat/);
-  await phone.press(/^Home/);
-  await waitForToastToHide(phone);
-}
-
-function waitForToastToHide({ page }: BrowserPhone) {
-  return page.getByRole('alert').waitFor({ state: 'hidden' });
 }
 
 defineScene('rooms/guest', {}, async (phone) => {
@@ -217,6 +197,7 @@ defineScene('assignment/past-deadline', INSIDE, async (phone) => {
   await phone.capture('assignment/confirm-release');
   await phone.press('Keep my seat');
   await phone.press('Step out');
+  await phone.waitForText(/^Seat held until/);
   await waitForToastToHide(phone);
   await phone.advanceTime(18 * MINUTE_MS);
   await phone.capture('assignment/away');

@@ -97,7 +97,7 @@ export function AssignmentCard({ assignment }: { assignment: AssignmentResponse 
           size={isNarrow ? NARROW_RING_SIZE : undefined}
         >
           <Text
-            variant="cardTitle"
+            variant={isNarrow ? 'label' : 'cardTitle'}
             hasTabularDigits
             maxFontSizeMultiplier={1.1}
             style={styles.text}

@@ -68,7 +68,7 @@ export const SeatCell = memo(function SeatCell(props: SeatCellProps): ReactEleme
       </SeatMark>
       {isFavorite && (
         <View style={[styles.star, { backgroundColor: colors.surface }]}>
-          <Icon name="star" size={11} color={colors.warning} />
+          <Icon name="star" size={10} color={colors.warning} />
         </View>
       )}
     </Pressable>
@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   cell: { position: 'absolute' },
   pressed: { opacity: 0.7, transform: [{ scale: 0.94 }] },
   features: { flexDirection: 'row', gap: 1 },
-  star: { position: 'absolute', top: -2, right: -2, padding: 2, borderRadius: 8 },
+  star: { position: 'absolute', top: -3, right: -4, padding: 1, borderRadius: 8 },
 });
