@@ -77,7 +77,7 @@ def run_program(context: typer.Context, program: str) -> None:
     executable = Path(sys.executable).with_name(program)
     # npm runs scripts in the project root; file arguments are relative to the caller's directory.
     os.chdir(os.environ.get("INIT_CWD", "."))
-    os.execve(executable, [executable, *context.args], os.environ | build_dev_environment())
+    os.execve(executable, [str(executable), *context.args], os.environ | build_dev_environment())
 
 
 app()
