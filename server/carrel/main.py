@@ -67,6 +67,8 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
         generate_unique_id_function=lambda route: route.name,
         # The interactive pages load their scripts from a CDN.
         docs=None,
+        # Looking for an OpenTelemetry provider costs 4% of the CPU time at peak load.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.state.context = create_context(settings, clock, statement_timeout_ms=STATEMENT_TIMEOUT_MS)
     app.state.library_system = create_library_system(settings, clock=clock)

@@ -14,7 +14,7 @@ from carrel.assignments.errors import UnknownBeaconError
 from carrel.assignments.queries import AssignmentDetail
 from carrel.assignments.responses import build_assignment_response
 from carrel.assignments.schemas import AssignmentResponse
-from carrel.auth.dependencies import MemberIdDep
+from carrel.auth.dependencies import BearerDep, get_member_id
 from carrel.core.context import AppContext
 from carrel.core.dependencies import SessionDep
 from carrel.core.rate_limit import RateLimit
@@ -65,9 +65,9 @@ class MemberRequest:
 
 
 async def get_member_request(
-    request: Request, member_id: MemberIdDep, session: SessionDep
+    request: Request, bearer: BearerDep, session: SessionDep
 ) -> MemberRequest:
-    return MemberRequest(request, member_id, session)
+    return MemberRequest(request, await get_member_id(request, bearer), session)
 
 
 MemberRequestDep = Annotated[MemberRequest, Depends(get_member_request, scope="function")]

@@ -82,6 +82,11 @@ class RateLimiter:
             try:
                 return await operation(self._shared_counter)
             except RedisError as error:
-                logger.warning("Redis is unavailable, counting rates locally: %s", error)
-                self._redis_retry_at = time.monotonic() + REDIS_RETRY_INTERVAL_SECONDS
+                self._suspend_redis(error)
         return await operation(self._local_counter)
+
+    def _suspend_redis(self, error: RedisError) -> None:
+        # Concurrent calls fail together, and only the first needs a log line.
+        if time.monotonic() >= self._redis_retry_at:
+            logger.warning("Redis is unavailable, counting rates locally: %s", error)
+            self._redis_retry_at = time.monotonic() + REDIS_RETRY_INTERVAL_SECONDS

@@ -16,7 +16,7 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
-    database_pool_size: int = Field(default=10, ge=2)
+    database_pool_size: int = Field(default=20, ge=2)
 
 
 class Settings(DatabaseSettings):

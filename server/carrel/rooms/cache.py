@@ -1,5 +1,6 @@
 """This process's serialized room list and seat grids, which every open Seats screen polls."""
 
+import gzip
 import hashlib
 import time
 from dataclasses import dataclass
@@ -27,6 +28,8 @@ class SeatGrid:
     stamp: int
     seats: list[SeatResponse]
     body: bytes
+    # Compressed once for all polls: about a tenth of the size.
+    gzip_body: bytes
     etag: str
 
 
@@ -71,4 +74,5 @@ class RoomCache:
         async with self._context.session_factory() as session:
             seats = await list_room_seats(session, room_id, now)
         body = SEAT_LIST_ADAPTER.dump_json(seats)
-        return SeatGrid(stamp, seats, body, etag=f'"{hashlib.sha256(body).hexdigest()[:32]}"')
+        etag = f'W/"{hashlib.sha256(body).hexdigest()[:32]}"'
+        return SeatGrid(stamp, seats, body, gzip.compress(body, compresslevel=3), etag)

@@ -23,6 +23,10 @@ async def build_grid_response(request: Request, room_id: int) -> Response:
     headers = {STAMP_HEADER: str(grid.stamp), "ETag": grid.etag, "Cache-Control": "no-cache"}
     if request.headers.get("If-None-Match") == grid.etag:
         return Response(status_code=status.HTTP_304_NOT_MODIFIED, headers=headers)
+    headers["Vary"] = "Accept-Encoding"
+    if "gzip" in request.headers.get("Accept-Encoding", ""):
+        headers["Content-Encoding"] = "gzip"
+        return Response(grid.gzip_body, headers=headers, media_type="application/json")
     return Response(grid.body, headers=headers, media_type="application/json")
 
 

@@ -130,6 +130,17 @@ async def test_grid_is_sent_again_only_after_change(reader, seat):
     assert (unchanged.status_code, changed.status_code) == (304, 200)
 
 
+async def test_grid_is_compressed_only_on_request(reader, seat):
+    path = f"/rooms/{seat.room_id}/seats"
+
+    compressed = await reader.get(path, {"Accept-Encoding": "gzip"})
+    plain = await reader.get(path, {"Accept-Encoding": "identity"})
+
+    assert compressed.headers["Content-Encoding"] == "gzip"
+    assert "Content-Encoding" not in plain.headers
+    assert compressed.json() == plain.json()
+
+
 async def test_empty_room_has_empty_grid(reader, room):
     assert (await reader.get(f"/rooms/{room.id}/seats")).json() == []
 
