@@ -97,7 +97,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
         <GuestCard onSignIn={() => navigation.navigate('SignIn')} />
       )}
       <HomeLinks onOpenHolds={() => openMyLibrary('holds')} />
-      {!member && <NewArrivals />}
+      <NewArrivals />
     </ScrollScreen>
   );
 }

@@ -42,7 +42,7 @@ export function startPresenceController(
   );
   const startup = Promise.all([runtime.ready, refreshPermissions(), storeDeviceId()]);
   const sender = createReportSender(runtime, ({ sequenceNumber }) =>
-    dispatch({ type: 'acknowledgement', sequenceNumber }),
+    dispatchEvent({ type: 'acknowledgement', sequenceNumber }),
   );
   let cancelSightingExpiry: Unsubscribe | null = null;
   let isStopped = false;
@@ -58,7 +58,7 @@ export function startPresenceController(
     return getDeadline(assignment) > runtime.serverClock.now();
   }
 
-  function dispatch(event: PresenceEvent): void {
+  function dispatchEvent(event: PresenceEvent): void {
     if (isStopped) return;
     const isMember = session.store.getState().member !== null;
     const context = {
@@ -83,12 +83,12 @@ export function startPresenceController(
     // Without every detection permission, a return could be reported but the next exit could not.
     if (isStopped || isPermissionMissing()) return;
     const { isInRegion } = presenceStore.getState();
-    dispatch(toPresenceEvent(event, services.beaconScanner.detectionDelayMs));
+    dispatchEvent(toPresenceEvent(event, services.beaconScanner.detectionDelayMs));
 
     if (event.type === 'ranging') {
       cancelSightingExpiry?.();
       cancelSightingExpiry = services.clock.setTimeout(
-        () => dispatch({ type: 'tick' }),
+        () => dispatchEvent({ type: 'tick' }),
         SIGHTING_MAX_AGE_MS + 1,
       );
       // Sightings repeat every second, which is too often for a retry.
@@ -98,10 +98,10 @@ export function startPresenceController(
   }
 
   async function handleWake(): Promise<void> {
-    dispatch({ type: 'tick' });
+    dispatchEvent({ type: 'tick' });
     await startup;
     await refreshPermissions();
-    if (isPermissionMissing()) dispatch({ type: 'permissionLoss' });
+    if (isPermissionMissing()) dispatchEvent({ type: 'permissionLoss' });
     await flushChanges();
   }
 
@@ -113,7 +113,7 @@ export function startPresenceController(
     const assignmentId = assignment && isReportingDevice ? assignment.id : null;
     if (assignmentId === presenceStore.getState().assignmentId) return;
     const isCheckOutPending = assignment?.state === 'active' && assignment.autoReleaseAt !== null;
-    dispatch({ type: 'assignmentChange', assignmentId, isCheckOutPending });
+    dispatchEvent({ type: 'assignmentChange', assignmentId, isCheckOutPending });
     await flushChanges();
   }
 
@@ -127,7 +127,7 @@ export function startPresenceController(
       if (isOnline) void flushChanges();
     }),
     session.store.subscribe(({ member }, previous) => {
-      if (previous.member && member?.id !== previous.member.id) dispatch({ type: 'signOut' });
+      if (previous.member && member?.id !== previous.member.id) dispatchEvent({ type: 'signOut' });
     }),
     watchQuery(runtime, assignmentQuery, () => void handleAssignmentChange()),
     startScanController(runtime),

@@ -18,7 +18,7 @@ export function subscribeToSeatUpdates(
   let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
   let stop: Unsubscribe;
 
-  function connect(): void {
+  function openSocket(): void {
     const socket = services.createWebSocket(url);
     socket.onopen = () => {
       session
@@ -31,7 +31,7 @@ export function subscribeToSeatUpdates(
       onUpdate(JSON.parse(data));
     };
     socket.onclose = () => {
-      stop = services.clock.setTimeout(connect, reconnectDelayMs);
+      stop = services.clock.setTimeout(openSocket, reconnectDelayMs);
       reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
     };
     stop = () => {
@@ -41,6 +41,6 @@ export function subscribeToSeatUpdates(
     };
   }
 
-  connect();
+  openSocket();
   return () => stop();
 }

@@ -8,9 +8,13 @@ import { useLibraryTimeZone } from '@/hooks/use-library-time-zone';
 import { useMember } from '@/hooks/use-member';
 import { useNow } from '@/hooks/use-now';
 
+// At title size, a longer name does not fit beside the actions on a 320 pt screen.
+const MAX_INLINE_NAME_LENGTH = 7;
+
 export function HomeHeader({ children }: { children: ReactNode }): ReactElement {
   const member = useMember();
   const greeting = getGreeting(useNow(), useLibraryTimeZone());
+  const title = member?.name.split(' ')[0] ?? 'Carrel';
 
   return (
     <View style={styles.header}>
@@ -20,12 +24,12 @@ export function HomeHeader({ children }: { children: ReactNode }): ReactElement 
         </Text>
         <Text
           role="heading"
-          variant="title"
+          variant={title.length > MAX_INLINE_NAME_LENGTH ? 'heading' : 'title'}
           numberOfLines={1}
           adjustsFontSizeToFit
           minimumFontScale={0.6}
         >
-          {member ? member.name.split(' ')[0] : 'Carrel'}
+          {title}
         </Text>
       </View>
       <View style={styles.actions}>{children}</View>

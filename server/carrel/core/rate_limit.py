@@ -53,29 +53,29 @@ class RateLimiter:
 
     async def count_attempt(self, limit: RateLimit, key: str, cost: int = 1) -> None:
         """Count `cost` attempts for `key`; raise `RateLimitedError` if it exceeds `limit`."""
-        if not await self._call(
+        if not await self._use_counter(
             lambda counter: counter.hit(limit.rate, limit.name, key, cost=cost)
         ):
             raise await self._build_error(limit, key)
 
     async def check_limit(self, limit: RateLimit, key: str) -> None:
         """Raise `RateLimitedError` if `key` has used up `limit`, without counting."""
-        if not await self._call(lambda counter: counter.test(limit.rate, limit.name, key)):
+        if not await self._use_counter(lambda counter: counter.test(limit.rate, limit.name, key)):
             raise await self._build_error(limit, key)
 
     async def clear_attempts(self, limit: RateLimit, key: str) -> None:
-        await self._call(lambda counter: counter.clear(limit.rate, limit.name, key))
+        await self._use_counter(lambda counter: counter.clear(limit.rate, limit.name, key))
 
     async def aclose(self) -> None:
         await self._pool.aclose()
 
     async def _build_error(self, limit: RateLimit, key: str) -> RateLimitedError:
-        window = await self._call(
+        window = await self._use_counter(
             lambda counter: counter.get_window_stats(limit.rate, limit.name, key)
         )
         return RateLimitedError(window.reset_time - time.time())
 
-    async def _call(
+    async def _use_counter(
         self, operation: Callable[[FixedWindowRateLimiter], Awaitable[ResultT]]
     ) -> ResultT:
         if time.monotonic() >= self._redis_retry_at:

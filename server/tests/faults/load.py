@@ -74,7 +74,7 @@ class Load:
             headers = {"Authorization": f"Bearer {token}"}
             seat_id = self._random.randint(1, SEAT_COUNT)
             body = {"seatId": str(seat_id), "beaconKey": self._beacon_key}
-            if assignment := await self._send("POST", "/assignments", headers, body):
+            if assignment := await self._send_request("POST", "/assignments", headers, body):
                 await self._use_seat(int(assignment["id"]), member_id, seat_id, headers)
 
     async def _use_seat(self, assignment_id, member_id, seat_id, headers):
@@ -82,13 +82,13 @@ class Load:
         if seat_id in self._held_seat_ids:
             self.double_booked_seat_ids.append(seat_id)
         self._held_seat_ids.add(seat_id)
-        await self._send("GET", "/rooms/1/seats", headers)
-        await self._send("GET", "/catalog?q=data+structures", headers)
+        await self._send_request("GET", "/rooms/1/seats", headers)
+        await self._send_request("GET", "/catalog?q=data+structures", headers)
         self._held_seat_ids.discard(seat_id)
-        if await self._send("POST", f"/assignments/{assignment_id}/release", headers):
+        if await self._send_request("POST", f"/assignments/{assignment_id}/release", headers):
             self.released_ids.add(assignment_id)
 
-    async def _send(self, method, path, headers, body=None):
+    async def _send_request(self, method, path, headers, body=None):
         """Return the body of a 200, or None."""
         url = self._random.choice(self._base_urls) + path
         try:

@@ -45,7 +45,7 @@ class CatalogRow(Row):
 
 
 async def import_catalog(job: ImportJob) -> None:
-    async def write(batch: CatalogBatch) -> None:
+    async def write_and_report(batch: CatalogBatch) -> None:
         if not job.result.error_count:
             records = await merge_stored_records(job.session, batch.records)
             job.result.get_counts("records").unchanged += len(batch.records) - len(records)
@@ -53,7 +53,9 @@ async def import_catalog(job: ImportJob) -> None:
         await job.report_progress()
 
     with closing(KeyStore()) as keys:
-        await process_batches(read_rows(job, CatalogRow), partial(add_row, job, keys), write)
+        await process_batches(
+            read_rows(job, CatalogRow), partial(add_row, job, keys), write_and_report
+        )
 
 
 def add_row(

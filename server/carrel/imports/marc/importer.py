@@ -40,14 +40,14 @@ ReadResult = MarcRecord | InvalidRecordError
 async def import_marc(job: ImportJob) -> None:
     job.result.position_label = "record"
 
-    async def write(batch: CatalogBatch) -> None:
+    async def write_and_report(batch: CatalogBatch) -> None:
         await write_batch(job, batch)
         await job.end_transaction()
         await job.report_progress()
 
     with closing(KeyStore()) as keys:
         builder = MarcBatchBuilder(job, keys)
-        await process_batches(read_entries(job), builder.add_entry, write)
+        await process_batches(read_entries(job), builder.add_entry, write_and_report)
     if builder.position == 0:
         raise InvalidFileError("The file has no MARC records")
     for note, count in builder.note_counts.items():
