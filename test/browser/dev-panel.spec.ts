@@ -27,5 +27,5 @@ test('the dev panel signs in and shows a check-out without waiting', async ({
   await phone.press('+10m');
   await phone.press(/^You left the library — seat checked out,/);
 
-  await expect(page.getByText(new RegExp(`^Seat ${seat.label} ended`))).toBeVisible();
+  await expect(page.getByRole('status').getByText(`Seat ${seat.label} ended`)).toBeVisible();
 });

@@ -22,9 +22,10 @@ export async function startDevServer(): Promise<string> {
     {
       cwd: SERVER_DIRECTORY,
       env: { ...process.env, LIBRARY_TIME_ZONE },
-      stdio: ['pipe', 'pipe', 'inherit'],
     },
   );
+  // An inherited stderr would keep Jest waiting for the worker until the server has exited too.
+  server.stderr.on('data', (chunk) => process.stderr.write(chunk));
   await once(server, 'spawn').catch((cause) => {
     throw new Error('server/.venv is missing; run `poetry -C server install`', { cause });
   });
@@ -33,7 +34,8 @@ export async function startDevServer(): Promise<string> {
     const url = READY_LINE.exec(line)?.[1];
     if (!url) continue;
     server.stdout.resume();
-    for (const handle of [server, server.stdin as Socket, server.stdout as Socket]) handle.unref();
+    server.unref();
+    for (const stream of server.stdio) (stream as Socket).unref();
     return url;
   }
   throw new Error(`The dev server for database ${databaseName} exited; its error is printed above`);
