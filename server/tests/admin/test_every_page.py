@@ -6,7 +6,6 @@ from unittest.mock import patch
 
 import pytest
 from lxml import html
-from sqlalchemy import event
 from sqlmodel import func, select
 from starlette.routing import Route
 
@@ -23,6 +22,7 @@ from tests.factories.catalog import create_copy, create_item
 from tests.factories.circulation import create_hold, create_loan
 from tests.factories.members import create_member
 from tests.factories.rooms import create_assignment, create_beacon, create_room, create_seat
+from tests.query_counter import count_statements
 
 MARKUP = '"><b id="injected">'
 LIST_PATHS = [f"/{view.identity}/list" for view in ReadOnlyList.__subclasses__()]
@@ -62,15 +62,10 @@ async def add_rows(session, staff, context, text):
 
 
 async def count_queries(engine, staff, path):
-    statements = []
+    async def get_page():
+        (await staff.get(path)).raise_for_status()
 
-    def record_statement(connection, cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(engine.sync_engine, "before_cursor_execute", record_statement)
-    (await staff.get(path)).raise_for_status()
-    event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
-    return len(statements)
+    return await count_statements(engine, get_page())
 
 
 async def test_member_token_opens_no_route(app, client, session, build_auth_headers):

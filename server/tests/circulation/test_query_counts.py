@@ -1,7 +1,8 @@
 from datetime import UTC, datetime
 
 import pytest
-from sqlalchemy import event
+
+from tests.query_counter import count_statements
 
 
 async def add_rows(library, member, row_count):
@@ -12,24 +13,13 @@ async def add_rows(library, member, row_count):
         await library.add_past_loans(await library.add_item(), member, loan_times)
 
 
-async def count_queries(context, api, path):
-    statements = []
-
-    def record_statement(connection, cursor, statement, *arguments):
-        statements.append(statement)
-
-    event.listen(context.engine.sync_engine, "before_cursor_execute", record_statement)
-    await api.get_json(path)
-    event.remove(context.engine.sync_engine, "before_cursor_execute", record_statement)
-    return len(statements)
-
-
 @pytest.mark.parametrize("path", ["/me/loans", "/me/holds", "/me/history"])
 async def test_query_count_does_not_grow_with_rows(library, context, build_api, path):
     query_counts = []
     for row_count in (1, 3):
         member = await library.add_member()
         await add_rows(library, member, row_count)
-        query_counts.append(await count_queries(context, build_api(member), path))
+        request = build_api(member).get_json(path)
+        query_counts.append(await count_statements(context.engine, request))
 
     assert query_counts[0] == query_counts[1]
