@@ -1,6 +1,7 @@
 // Keeps Node's fetch, so that tests reach the local API; Expo's own is a native module.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
+const { availableParallelism } = require('node:os');
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 function createProject(platform) {
@@ -24,6 +25,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // On two cores Jest would default to one process, which mostly waits for the API.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   // The first test of a file also compiles the screens, which is slow with an empty cache.
   testTimeout: 120_000,
 };
